@@ -10,6 +10,12 @@ export const EMERGENCY_UNLOCK_MINUTES = 10;
 
 type UnlockFields = Pick<Unlock, 'id' | 'reflectionId' | 'kind' | 'reason' | 'minutes'>;
 
+export interface UnlockGrant {
+    /** The records with `unlock` added and counted. */
+    records: Records;
+    unlock: Unlock;
+}
+
 function isActive(unlock: Unlock): boolean {
     return unlock.state === 'active';
 }
@@ -38,18 +44,18 @@ function assertNoActiveUnlock(records: Records): void {
     }
 }
 
-function addUnlock(records: Records, fields: UnlockFields, now: Date): Records {
+function addUnlock(records: Records, fields: UnlockFields, now: Date): UnlockGrant {
     const today = getLocalDate(now);
     const endsAt = new Date(now.getTime() + fields.minutes * MS_PER_MINUTE).toISOString();
     const unlock: Unlock = { ...fields, startedAt: now.toISOString(), endsAt, state: 'active' };
-    return setUnlocks(records, today, [...listUnlocks(records, today), unlock]);
+    return { records: setUnlocks(records, today, [...listUnlocks(records, today), unlock]), unlock };
 }
 
 export function addNormalUnlock(
     records: Records,
     fields: { id: string; reflectionId: string; minutes: UnlockMinutes },
     now: Date,
-): Records {
+): UnlockGrant {
     assertUnlockMinutes(fields.minutes);
     assertNoActiveUnlock(records);
     const { dailyOpenLimit, openCount, remainingOpenCount } = getOpenAllowance(records, getLocalDate(now));
@@ -60,7 +66,7 @@ export function addNormalUnlock(
     return addUnlock(completedRecords, { ...fields, kind: 'normal', reason: null }, now);
 }
 
-export function addEmergencyUnlock(records: Records, fields: { id: string; reason: string }, now: Date): Records {
+export function addEmergencyUnlock(records: Records, fields: { id: string; reason: string }, now: Date): UnlockGrant {
     const reason = parseText(fields.reason, 'reason');
     assertNoActiveUnlock(records);
     const today = getLocalDate(now);

@@ -1,0 +1,41 @@
+import { INITIAL_RECORDS } from '../domain/entities';
+import type { AppStore } from './appStore';
+import { saveSettings } from './settingsActions';
+
+async function deleteAccount(store: AppStore): Promise<void> {
+    // Written before the request, because the process can end between the server's deletion and its response.
+    await saveSettings(store, { deletionStep: 'account' });
+    try {
+        await store.api.deleteAccount();
+    } catch (error) {
+        await saveSettings(store, { deletionStep: null });
+        throw error;
+    }
+    await saveSettings(store, { deletionStep: 'device' });
+}
+
+function deleteDeviceData(store: AppStore): Promise<void> {
+    const { shield, reminders, tokenStore, storage } = store.services;
+    return store.mutexes.records.runExclusive(async () => {
+        await shield.deleteState();
+        await store.mutexes.reminders.runExclusive(() => reminders.cancelReminder());
+        await tokenStore.deleteTokens();
+        // Last, because storage holds `deletionStep`.
+        await storage.clear();
+        store.setState({
+            records: INITIAL_RECORDS,
+            isSelectionInvalid: false,
+            hasUnreadableValues: false,
+            nativeRelockAtMs: null,
+            reminderScheduleKey: null,
+        });
+    });
+}
+
+/** Starts or resumes "Delete all data". After an `ApiError`, nothing has been deleted on the device. */
+export async function deleteAllData(store: AppStore): Promise<void> {
+    if (store.getState().records.settings.deletionStep !== 'device') {
+        await deleteAccount(store);
+    }
+    await deleteDeviceData(store);
+}
