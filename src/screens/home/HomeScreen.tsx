@@ -1,0 +1,42 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { RoundButton } from '../../components/RoundButton';
+import { Screen } from '../../components/Screen';
+import type { RouteParameters } from '../../types/routes';
+import { BlockingBanner } from './BlockingBanner';
+import { BlockingStatusPill } from './BlockingStatusPill';
+import { EffortPanel } from './EffortPanel';
+import { GoalSummary } from './GoalSummary';
+import { OpenLimitPanel } from './OpenLimitPanel';
+import { ProgressPanel } from './ProgressPanel';
+import { ResistToast } from './ResistToast';
+import { ShortcutButtons } from './ShortcutButtons';
+import { UnreadableRecordBanner } from './UnreadableRecordBanner';
+
+export function HomeScreen({ navigation, route }: NativeStackScreenProps<RouteParameters, 'Home'>): ReactNode {
+    const resistedReflectionId = route.params?.resistedReflectionId;
+    return (
+        <>
+            <Screen
+                hasLandscape
+                headerStart={<BlockingStatusPill />}
+                headerEnd={
+                    <RoundButton
+                        icon={Settings}
+                        accessibilityLabel="Settings"
+                        onPress={() => navigation.navigate('Settings')}
+                    />
+                }>
+                <GoalSummary />
+                <BlockingBanner />
+                <UnreadableRecordBanner />
+                <OpenLimitPanel />
+                <ProgressPanel />
+                <EffortPanel />
+                <ShortcutButtons />
+            </Screen>
+            {resistedReflectionId !== undefined && <ResistToast key={resistedReflectionId} />}
+        </>
+    );
+}

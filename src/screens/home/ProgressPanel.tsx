@@ -1,0 +1,63 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Metric } from '../../components/Metric';
+import { Panel } from '../../components/Panel';
+import { StreakHint } from '../../components/StreakHint';
+import { useAppState } from '../../context/StoreProvider';
+import { formatReclaimedHours } from '../../domain/formatting';
+import { WINDOW_DAY_COUNT } from '../../domain/statistics';
+import { useStatistics } from '../../hooks/useStatistics';
+import { selectTodayStat } from '../../store/selectors';
+import { GAP } from '../../theme/layout';
+
+interface ProgressColumnProps extends ComponentProps<typeof Metric> {
+    label: string;
+    detail: string;
+}
+
+function ProgressColumn({ label, detail, ...metricProps }: ProgressColumnProps): ReactNode {
+    return (
+        <View accessible style={styles.column}>
+            <AppText variant="overline">{label}</AppText>
+            <Metric {...metricProps} />
+            <AppText variant="caption">{detail}</AppText>
+        </View>
+    );
+}
+
+export function ProgressPanel(): ReactNode {
+    const { currentStreak, bestDayCount, resistancePercent, totalReclaimedMinutes } = useStatistics();
+    const todayStat = useAppState(selectTodayStat);
+    const streakDayCount = currentStreak?.dayCount ?? 0;
+    return (
+        <Panel>
+            <View style={styles.columns}>
+                <ProgressColumn
+                    label="Streak"
+                    value={streakDayCount}
+                    suffix={streakDayCount === 1 ? ' day' : ' days'}
+                    detail={`Best ${bestDayCount}`}
+                />
+                <ProgressColumn
+                    label="Resistance"
+                    value={resistancePercent ?? '—'}
+                    suffix={resistancePercent === null ? undefined : '%'}
+                    detail={`Last ${WINDOW_DAY_COUNT} days`}
+                />
+                <ProgressColumn
+                    label="Reclaimed"
+                    value={formatReclaimedHours(todayStat.reclaimedMinutes)}
+                    suffix=" h today"
+                    detail={`${formatReclaimedHours(totalReclaimedMinutes)} h in total`}
+                />
+            </View>
+            {todayStat.opens > 0 && <StreakHint />}
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: GAP },
+    column: { flexGrow: 1 },
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { GateScreen } from '../../components/GateScreen';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { layoutStyles } from '../../theme/layout';
+import { LoadingIndicator } from './LoadingIndicator';
+
+export function LoadingStep(): ReactNode {
+    useAnnouncement('Your reflection is on its way.');
+    return (
+        <GateScreen hasLandscape>
+            <View style={[layoutStyles.centered, styles.content]}>
+                <LoadingIndicator />
+                <AppText variant="title" accessibilityRole="header" isCentered>
+                    Take one slow breath.
+                </AppText>
+                <AppText color="textSecondary" isCentered>
+                    Your reflection is on its way.
+                </AppText>
+            </View>
+        </GateScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { paddingTop: 24, paddingBottom: 100 },
+});

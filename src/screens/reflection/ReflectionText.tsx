@@ -1,0 +1,44 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { AccessibilityInfo, Animated, StyleSheet, type Text } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { splitAroundPhrase } from '../../domain/text';
+import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { DURATIONS_MS } from '../../theme/layout';
+import { FONTS } from '../../theme/typography';
+
+interface ReflectionTextProps {
+    text: string;
+    goalTitle: string;
+}
+
+export function ReflectionText({ text, goalTitle }: ReflectionTextProps): ReactNode {
+    const textElement = useRef<Text>(null);
+    const opacity = useAnimatedNumber(1, { initialValue: 0 });
+    const { before, match, after } = splitAroundPhrase(text, goalTitle);
+
+    useEffect(() => {
+        // A screen reader cannot focus an element that is still transparent.
+        const timer = setTimeout(() => {
+            if (textElement.current) {
+                AccessibilityInfo.sendAccessibilityEvent(textElement.current, 'focus');
+            }
+        }, DURATIONS_MS.long);
+        return () => clearTimeout(timer);
+    }, []);
+
+    return (
+        <Animated.View style={{ opacity }}>
+            <AppText ref={textElement} variant="prose" testID="reflection-text">
+                {before}
+                <AppText variant="prose" color="primary" style={styles.goalTitle}>
+                    {match}
+                </AppText>
+                {after}
+            </AppText>
+        </Animated.View>
+    );
+}
+
+const styles = StyleSheet.create({
+    goalTitle: { fontFamily: FONTS.serifItalic },
+});
