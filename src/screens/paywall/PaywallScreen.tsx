@@ -1,0 +1,94 @@
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
+import { privacyPolicyUrl, termsUrl } from '../../../app.json';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { Panel } from '../../components/Panel';
+import { PillButton } from '../../components/Pill';
+import { Screen } from '../../components/Screen';
+import { TextLink } from '../../components/TextLink';
+import { useTheme } from '../../context/ThemeProvider';
+import { getPlanPeriod, PRODUCT_IDS, TRIAL_DAY_COUNT, type Plan } from '../../domain/subscription';
+import { useActionRunner } from '../../hooks/useActionRunner';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { OfferSummary } from './OfferSummary';
+import { PlanOptions } from './PlanOptions';
+import { usePlans } from './usePlans';
+import { NOTICES, usePurchaseFlow } from './usePurchaseFlow';
+
+function PurchaseButton({ plan, onPress }: { plan: Plan; onPress(): Promise<void> }): ReactNode {
+    const price = `${plan.displayPrice} a ${getPlanPeriod(plan.productId)}`;
+    return (
+        <>
+            <Button
+                label={plan.isTrialEligible ? `Start ${TRIAL_DAY_COUNT}-day free trial` : 'Subscribe'}
+                busyLabel="Waiting for the store…"
+                onPress={onPress}
+            />
+            <AppText variant="caption" isCentered>
+                {plan.isTrialEligible ? `Then ${price}` : price}. Renews until you cancel.
+            </AppText>
+        </>
+    );
+}
+
+function LoadingPanel(): ReactNode {
+    const { colors } = useTheme();
+    return (
+        <Panel style={styles.loadingPanel}>
+            <ActivityIndicator aria-hidden color={colors.primary} />
+            <AppText variant="caption">Getting prices from the store…</AppText>
+        </Panel>
+    );
+}
+
+export function PaywallScreen(): ReactNode {
+    const { status, plans, loadPlans } = usePlans();
+    const { notice, startPurchase, startRestore, leavePaywall } = usePurchaseFlow();
+    const { errorMessage, runAction } = useActionRunner();
+    const [selectedProductId, setSelectedProductId] = useState(PRODUCT_IDS.year);
+    const selectedPlan = plans.find(plan => plan.productId === selectedProductId) ?? plans[0];
+    const visibleNotice = notice ?? (status === 'failed' ? NOTICES.unreachable : null);
+    const openUrl = (url: string): Promise<void> => runAction(() => Linking.openURL(url));
+
+    useAnnouncement(visibleNotice?.title ?? null);
+
+    return (
+        <Screen
+            hasLandscape
+            headerEnd={<PillButton label="Not now" onPress={leavePaywall} />}
+            footer={
+                <>
+                    {visibleNotice && <Banner {...visibleNotice} />}
+                    <ErrorBanner title="That didn’t open" message={errorMessage} />
+                    {status === 'failed' && <Button label="Try again" onPress={loadPlans} />}
+                    {selectedPlan && (
+                        <PurchaseButton plan={selectedPlan} onPress={() => startPurchase(selectedPlan.productId)} />
+                    )}
+                </>
+            }
+            footerLink={
+                <View style={styles.links}>
+                    <TextLink label="Restore" onPress={startRestore} />
+                    <TextLink label="Terms" onPress={() => openUrl(termsUrl)} />
+                    <TextLink label="Privacy" onPress={() => openUrl(privacyPolicyUrl)} />
+                </View>
+            }>
+            <OfferSummary hasTrial={selectedPlan?.isTrialEligible ?? false} />
+            <View style={styles.plans}>
+                {status === 'loading' && <LoadingPanel />}
+                {selectedPlan && (
+                    <PlanOptions plans={plans} selectedPlan={selectedPlan} onSelect={setSelectedProductId} />
+                )}
+            </View>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    plans: { marginTop: 'auto', marginBottom: -8 },
+    loadingPanel: { minHeight: 140, alignItems: 'center', justifyContent: 'center' },
+    links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 32, paddingVertical: 8 },
+});

@@ -1,0 +1,61 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { LinkRow } from '../../components/LinkRow';
+import { RowPanel } from '../../components/RowPanel';
+import { PLAN_NAMES } from '../../constants/labels';
+import { useAppState, useServices } from '../../context/StoreProvider';
+import { getLocalDate } from '../../domain/dates';
+import type { LocalDate, Subscription } from '../../domain/entities';
+import { formatDate } from '../../domain/formatting';
+import { getPlanPeriod, PRODUCT_IDS } from '../../domain/subscription';
+import { useActionRunner } from '../../hooks/useActionRunner';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { selectIsEntitled } from '../../store/selectors';
+
+function describePlanDate({ status, expiresAt, willRenew }: Subscription, today: LocalDate): string {
+    if (expiresAt === null) {
+        return willRenew ? 'Renews automatically' : 'Renewal is off';
+    }
+    const date = formatDate(getLocalDate(new Date(expiresAt)), today, 'long');
+    if (!willRenew) {
+        return `Ends ${date}`;
+    }
+    return status === 'trial' ? `Free until ${date}` : `Renews ${date}`;
+}
+
+export function SubscriptionPanel(): ReactNode {
+    const navigation = useAppNavigation();
+    const { billing } = useServices();
+    const { errorMessage, runAction } = useActionRunner();
+    const subscription = useAppState(state => state.records.subscription);
+    const hasPlan = useAppState(selectIsEntitled);
+    const today = useAppState(state => state.today);
+    const period = getPlanPeriod(subscription.productId);
+    return (
+        <>
+            <RowPanel>
+                {hasPlan ? (
+                    <LinkRow
+                        icon={ShieldCheck}
+                        tone="primary"
+                        title={`${PLAN_NAMES[period]} plan`}
+                        detail={describePlanDate(subscription, today)}
+                        value="Manage"
+                        onPress={() => runAction(() => billing.openSubscriptionManagement(PRODUCT_IDS[period]))}
+                    />
+                ) : (
+                    <LinkRow
+                        icon={CirclePause}
+                        title="No active plan"
+                        detail="Blocking is paused"
+                        value="See plans"
+                        onPress={() => navigation.navigate('Paywall')}
+                    />
+                )}
+            </RowPanel>
+            <ErrorBanner title="That didn’t open" message={errorMessage} />
+        </>
+    );
+}
