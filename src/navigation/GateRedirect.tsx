@@ -1,0 +1,47 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useAppState, useAppStore } from '../context/StoreProvider';
+import { selectActiveUnlock } from '../store/selectors';
+import type { RouteParameters } from '../types/routes';
+import { getGateRoute } from './getInitialRoutes';
+
+type RootNavigation = NavigationContainerRef<RouteParameters>;
+
+/** Replaces everything above Home, so that Back never re-enters a finished flow. Home stays mounted. */
+function showAboveHome(navigation: RootNavigation, name: keyof RouteParameters): void {
+    const homeKey = navigation.getRootState()?.routes[0]?.key;
+    navigation.reset({ index: 1, routes: [{ name: 'Home', key: homeKey }, { name }] });
+}
+
+function isGateOpen(navigation: RootNavigation): boolean {
+    const routeName = navigation.getCurrentRoute()?.name;
+    return routeName === 'Reflection' || routeName === 'Emergency';
+}
+
+/** Navigates when the shield is tapped and when an unlock starts. */
+export function GateRedirect({ navigation }: { navigation: RootNavigation }): ReactNode {
+    const store = useAppStore();
+    const hasReflectionRequest = useAppState(state => state.hasReflectionRequest);
+    const activeUnlockId = useAppState(state => selectActiveUnlock(state)?.id);
+    const [launchUnlockId] = useState(activeUnlockId);
+
+    useEffect(() => {
+        if (!hasReflectionRequest) {
+            return;
+        }
+        store.setState({ hasReflectionRequest: false });
+        const gateRoute = getGateRoute(store.getState());
+        // An open gate keeps what the user has typed.
+        if (gateRoute !== null && !isGateOpen(navigation)) {
+            showAboveHome(navigation, gateRoute);
+        }
+    }, [hasReflectionRequest, navigation, store]);
+
+    useEffect(() => {
+        if (activeUnlockId !== undefined && activeUnlockId !== launchUnlockId) {
+            showAboveHome(navigation, 'Unlocked');
+        }
+    }, [activeUnlockId, launchUnlockId, navigation]);
+
+    return null;
+}

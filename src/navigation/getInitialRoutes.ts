@@ -1,0 +1,24 @@
+import { SETUP_STEPS } from '../domain/entities';
+import { getPendingReflection } from '../domain/reflection';
+import type { AppState } from '../store/appStore';
+import { selectActiveUnlock } from '../store/selectors';
+import { SETUP_ROUTES, type RouteParameters } from '../types/routes';
+
+/** Where a tap on the shield leads. Null leaves the user in set-up, or on the screen that asks for a goal. */
+export function getGateRoute(state: AppState): 'Reflection' | 'Unlocked' | null {
+    if (!state.records.settings.onboardingDone || state.records.goal === null) {
+        return null;
+    }
+    return selectActiveUnlock(state) ? 'Unlocked' : 'Reflection';
+}
+
+/** The stack at launch, bottom first. */
+export function getInitialRoutes(state: AppState): (keyof RouteParameters)[] {
+    const { onboardingDone, setupStep } = state.records.settings;
+    if (!onboardingDone) {
+        return SETUP_STEPS.slice(0, SETUP_STEPS.indexOf(setupStep) + 1).map(step => SETUP_ROUTES[step]);
+    }
+    const gateRoute = getGateRoute(state);
+    const opensGate = state.hasReflectionRequest || getPendingReflection(state.records) !== null;
+    return opensGate && gateRoute ? ['Home', gateRoute] : ['Home'];
+}
