@@ -1,5 +1,5 @@
 #!/usr/bin/env bash
-# Runs the shield-core tests, and ktlint over all Kotlin. Requires JDK 17 or 21, but no Android SDK.
+# Runs the shield-core tests, and ktlint over all Kotlin. Requires JDK 17, but no Android SDK.
 set -euo pipefail
 cd "$(dirname "$0")"
 
