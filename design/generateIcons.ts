@@ -1,6 +1,7 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
+import { COLORS } from '../src/theme/colors';
 
 const SOURCE_SVG = readFileSync(path.join(__dirname, 'app-icon.svg'), 'utf8');
 const APP_CATALOG = path.join(__dirname, '../ios/Tarn/Images.xcassets');
@@ -15,7 +16,7 @@ const SCREEN_SCALES = [2, 3];
 
 const HIDDEN_BACKGROUND_STYLE = 'svg > rect { display: none }';
 const GRAYSCALE_STYLE = 'svg > rect { fill: #000 } g, path { fill: #FFF } path:first-of-type { fill: #B4B4B4 }';
-const LIGHT_THEME_STYLE = 'g, path { fill: #0A6A62 } path:last-of-type { fill: #E5B584 }';
+const LIGHT_THEME_STYLE = `g, path { fill: ${COLORS.light.primary} } path:last-of-type { fill: #E5B584 }`;
 
 interface ImageVariant {
     filename: string;
