@@ -63,6 +63,13 @@ export function isSelectionEmpty({ appCount, categoryCount }: Omit<AppSelection,
     return appCount + categoryCount === 0;
 }
 
+/** Clearing the native shield also loses a selection that only the native side still had. */
+export function discardUnreadableSelection(records: Records): Records {
+    const { blockConfig } = records;
+    const isUnreadable = blockConfig.enabled && blockConfig.appTokens === null;
+    return isUnreadable ? { ...records, blockConfig: { ...blockConfig, enabled: false } } : records;
+}
+
 export function setAppSelection(records: Records, selection: AppSelection): Records {
     return { ...records, blockConfig: { ...records.blockConfig, ...selection, enabled: !isSelectionEmpty(selection) } };
 }

@@ -1,5 +1,13 @@
 import { getLocalMonth } from './dates';
-import type { DayStat, EffortLevel, History, LocalDate, MonthRows, Records } from './entities';
+import {
+    EFFORT_LEVELS,
+    type DayStat,
+    type EffortLevel,
+    type History,
+    type LocalDate,
+    type MonthRows,
+    type Records,
+} from './entities';
 
 const EMPTY_DAY_STAT: Omit<DayStat, 'date'> = {
     resists: 0,
@@ -45,6 +53,9 @@ export function getEffortLevel(history: History, date: LocalDate): EffortLevel |
 }
 
 export function setEffortLevel(records: Records, date: LocalDate, level: EffortLevel): Records {
+    if (!EFFORT_LEVELS.includes(level)) {
+        throw new RangeError(`level must be one of ${EFFORT_LEVELS.join(', ')}; received ${level}`);
+    }
     const rows = getMonthRows(records.history, date);
     return setMonthRows(records, date, { ...rows, efforts: upsertRow(rows.efforts, { date, level }) });
 }

@@ -16,17 +16,21 @@ type TemplateVariant = (parts: TemplateParts) => string;
 
 const TEMPLATE_VARIANTS: [TemplateVariant, ...TemplateVariant[]] = [
     ({ promiseQuote, whyQuote, goalSentence, effortSentence }) =>
-        `You paused, and that counts. Today you promised ${promiseQuote} ${goalSentence} Your reason: ${whyQuote} ` +
-        `${effortSentence} You could give it five minutes first. The choice is yours.`,
+        `You paused before opening it, and that counts. Today you promised yourself ${promiseQuote} ${goalSentence} ` +
+        `Your reason was this: ${whyQuote} ${effortSentence} ` +
+        'You could give your goal five minutes first. Either way, the choice is yours.',
     ({ promiseQuote, whyQuote, goalSentence, effortSentence }) =>
         `The pull is real, and it passes. ${promiseQuote} That was today’s promise. ${goalSentence} ` +
-        `You wrote why it matters: ${whyQuote} ${effortSentence} What is the smallest step you could take now?`,
+        `You wrote why it matters: ${whyQuote} ${effortSentence} ` +
+        'What is the smallest step you could take now? The rest is up to you.',
     ({ promiseQuote, whyQuote, goalSentence, effortSentence }) =>
         `Here is a moment to look up. ${goalSentence} You began with this: ${whyQuote} ` +
-        `And today you told yourself ${promiseQuote} ${effortSentence} Try one small piece of it, then decide.`,
+        `And today you told yourself ${promiseQuote} ${effortSentence} ` +
+        'Try one small piece of that promise, then decide what you want to do.',
     ({ promiseQuote, whyQuote, goalSentence, effortSentence }) =>
-        `Wanting a break is human. ${effortSentence} Your promise was ${promiseQuote} ${goalSentence} ` +
-        `In your own words: ${whyQuote} Picture the next two minutes of it, and choose from there.`,
+        `Reaching for your phone is only human. ${effortSentence} Your promise was ${promiseQuote} ${goalSentence} ` +
+        `In your own words: ${whyQuote} ` +
+        'If this app helps with that, go ahead. If not, two minutes on your goal is a start.',
 ];
 
 const EFFORT_SENTENCES: Record<EffortLevel, string> = {
@@ -58,7 +62,7 @@ function buildGoalSentence(title: string, daysLeft: number): string {
 
 function buildQuote(text: string, maxWordCount: number): string {
     const excerpt = truncateText(collapseWhitespace(text), maxWordCount, MAX_QUOTE_CHARACTER_COUNT);
-    return /[.!?…。！？؟।]$/.test(excerpt) ? `“${excerpt}”` : `“${excerpt}.”`;
+    return /[.!?…。！？؟।]["'”’»)]*$/.test(excerpt) ? `“${excerpt}”` : `“${excerpt.replace(/[\s,;:]+$/, '')}.”`;
 }
 
 export function buildTemplateText({ goal, answer1, effort, today, templateUseCount }: TemplateInput): string {

@@ -48,13 +48,13 @@ function needsServerDates(subscription: Subscription): boolean {
     return hasPlan(subscription) && subscription.expiresAt === null;
 }
 
-/** Fills in missing dates from `source`. A past expiry is ignored: only the device's store ends a plan. */
-function fillMissingDates(subscription: Subscription, source: SubscriptionStatus, now: Date): Subscription {
-    if (!needsServerDates(subscription) || !hasPlan(source) || !isInFuture(source.expiresAt, now)) {
+/** Takes the dates of `source`. A past expiry is ignored: only the device's store ends a plan. */
+function copyDates(subscription: Subscription, source: SubscriptionStatus, now: Date): Subscription {
+    if (!hasPlan(subscription) || !hasPlan(source) || !isInFuture(source.expiresAt, now)) {
         return subscription;
     }
     const { status, expiresAt, trialStartedAt } = source;
-    return { ...subscription, status, expiresAt, trialStartedAt };
+    return { ...subscription, status, expiresAt, trialStartedAt: trialStartedAt ?? subscription.trialStartedAt };
 }
 
 export function mergeStoreStatus(cached: Subscription, storeStatus: StoreStatus, now: Date): Subscription {
@@ -68,13 +68,16 @@ export function mergeStoreStatus(cached: Subscription, storeStatus: StoreStatus,
         ...storeStatus,
         expiresAt: isInGracePeriod ? null : storeStatus.expiresAt,
         trialStartedAt: storeStatus.trialStartedAt ?? cached.trialStartedAt,
-        isReceiptVerified: isSameReceipt && cached.isReceiptVerified,
+        // A cancellation makes the expiry the entitlement end, so the server is asked for the current one.
+        isReceiptVerified: isSameReceipt && cached.isReceiptVerified && cached.willRenew === storeStatus.willRenew,
     };
-    return isSameReceipt ? fillMissingDates(subscription, cached, now) : subscription;
+    return isSameReceipt && needsServerDates(subscription) ? copyDates(subscription, cached, now) : subscription;
 }
 
 export function mergeServerStatus(cached: Subscription, serverStatus: SubscriptionStatus, now: Date): Subscription {
-    return fillMissingDates({ ...cached, isReceiptVerified: true }, serverStatus, now);
+    const subscription = { ...cached, isReceiptVerified: true };
+    const hasDeviceDates = cached.storeReceipt?.store === 'app_store' && cached.expiresAt !== null;
+    return hasDeviceDates ? subscription : copyDates(subscription, serverStatus, now);
 }
 
 export function needsVerification(subscription: Subscription): boolean {
