@@ -16,7 +16,7 @@ export interface RecordedRequest {
     headers: Record<string, string>;
     /** The parsed JSON body, or null. */
     body: Record<string, unknown> | null;
-    signal: AbortSignal;
+    readonly signal: AbortSignal;
 }
 
 /** `handleRequest` performs the request as the server would and returns the server's response. */
@@ -28,6 +28,10 @@ function buildJsonResponse(status: number, body: unknown): Response {
 
 function buildErrorResponse(status: number, code: Schemas['ErrorCode']): Response {
     return buildJsonResponse(status, { code, detail: `The fake server answers ${code}.` });
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+    return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
 }
 
 export function replyWithJson(status: number, body: unknown): Reply {
@@ -44,7 +48,7 @@ export function replyWithText(status: number, body: string): Reply {
 
 export const failConnection: Reply = () => Promise.reject(new TypeError('Network request failed'));
 
-/** Never settles and ignores the abort signal. */
+/** The request stays open until it is aborted. */
 export const withholdResponse: Reply = () => new Promise(() => {});
 
 /** The AI text that the fake server returns by default. */
@@ -112,13 +116,16 @@ export class FakeNetwork implements Network {
             route: `${request.method} ${new URL(request.url).pathname}` as Route,
             headers: Object.fromEntries(request.headers.entries()),
             body: bodyText === '' ? null : JSON.parse(bodyText),
-            signal: request.signal,
+            // A getter keeps `request` reachable. Node stops forwarding aborts once it is garbage-collected.
+            get signal() {
+                return request.signal;
+            },
         };
         request.signal.throwIfAborted();
         this.requests.push(recordedRequest);
         const reply = this.isOffline() ? failConnection : this.replies.get(recordedRequest.route);
         const handleRequest = (): Response => this.handleRequest(recordedRequest);
-        return reply ? reply(handleRequest) : handleRequest();
+        return reply ? Promise.race([reply(handleRequest), rejectOnAbort(request.signal)]) : handleRequest();
     }
 
     private issueTokens(accountId: number): SessionTokens {

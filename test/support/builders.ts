@@ -22,6 +22,13 @@ export const TODAY = '2027-01-09';
 
 export const ANSWERS: Answers = { answer1: 'Write the methods section', answer2: 'Not really' };
 export const EMERGENCY_REASON = 'Call my bank';
+export const REFLECTION_REQUEST = {
+    goal: 'Finish thesis',
+    deadline: '2027-02-08',
+    why: 'I want to graduate',
+    effort: null,
+    ...ANSWERS,
+};
 
 /** A trial that started an hour before `NOW`. */
 export const TRIAL_PURCHASE: FakePurchase = {
