@@ -1,6 +1,6 @@
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { getLocalDate, getLocalMonth, parseLocalDate } from '../domain/dates';
-import { INITIAL_RECORDS, type LocalMonth, type Records, type Unlock } from '../domain/entities';
+import { INITIAL_RECORDS, type LocalMonth, type Records, type Subscription, type Unlock } from '../domain/entities';
 import type { KeyValueStorage } from '../services/Services';
 import { KEY_PREFIXES } from './format';
 import {
@@ -20,6 +20,7 @@ import { getMonthRange } from './writeRecords';
 // The native shield may still be applied, so these replacements keep Home and Emergency reachable and the shield as is.
 const REPLACEMENT_SETTINGS = { ...INITIAL_RECORDS.settings, onboardingDone: true };
 const REPLACEMENT_BLOCK_CONFIG = { ...INITIAL_RECORDS.blockConfig, enabled: true };
+const REPLACEMENT_SUBSCRIPTION: Subscription = { ...INITIAL_RECORDS.subscription, status: 'active', willRenew: true };
 
 export interface ReadResult<Data> {
     data: Data;
@@ -60,7 +61,9 @@ export async function readRecords(storage: KeyValueStorage, now: Date): Promise<
         blockConfig:
             reader.getValue('blockConfig', blockConfigSchema, REPLACEMENT_BLOCK_CONFIG) ?? INITIAL_RECORDS.blockConfig,
         settings: reader.getValue('settings', settingsSchema, REPLACEMENT_SETTINGS) ?? INITIAL_RECORDS.settings,
-        subscription: reader.getValue('subscription', subscriptionSchema) ?? INITIAL_RECORDS.subscription,
+        subscription:
+            reader.getValue('subscription', subscriptionSchema, REPLACEMENT_SUBSCRIPTION) ??
+            INITIAL_RECORDS.subscription,
         history: reader.getValuesByPrefix(KEY_PREFIXES.month, monthRowsSchema),
         reflectionsById: reader.getValuesByPrefix(KEY_PREFIXES.reflection, reflectionSchema),
         unlocksByDate: { [today]: [], ...reader.getValuesByPrefix(KEY_PREFIXES.unlocks, unlocksSchema) },
