@@ -14,21 +14,22 @@ async function deleteAccount(store: AppStore): Promise<void> {
     await saveSettings(store, { deletionStep: 'device' });
 }
 
-function deleteDeviceData(store: AppStore): Promise<void> {
+async function deleteDeviceData(store: AppStore): Promise<void> {
     const { shield, reminders, tokenStore, storage } = store.services;
-    return store.mutexes.records.runExclusive(async () => {
-        await shield.deleteState();
-        await store.mutexes.reminders.runExclusive(() => reminders.cancelReminder());
-        await tokenStore.deleteTokens();
-        // Last, because storage holds `deletionStep`.
-        await storage.clear();
-        store.setState({
-            records: INITIAL_RECORDS,
-            isSelectionInvalid: false,
-            hasUnreadableValues: false,
-            nativeRelockAtMs: null,
-            reminderScheduleKey: null,
-        });
+    await shield.deleteState();
+    await reminders.cancelReminder();
+    await tokenStore.deleteTokens();
+    // Last, because storage holds `deletionStep`.
+    await storage.clear();
+    store.setState({
+        records: INITIAL_RECORDS,
+        isSelectionInvalid: false,
+        hasSyncFailure: false,
+        hasUnreadableValues: false,
+        hasReflectionRequest: false,
+        loadingReflectionId: null,
+        nativeRelockAtMs: null,
+        reminderScheduleKey: null,
     });
 }
 
@@ -37,5 +38,7 @@ export async function deleteAllData(store: AppStore): Promise<void> {
     if (store.getState().records.settings.deletionStep !== 'device') {
         await deleteAccount(store);
     }
-    await deleteDeviceData(store);
+    // Both mutexes, so that a foreground event cannot restore the shield or the reminder from the old records.
+    const { mutexes } = store;
+    await mutexes.reminders.runExclusive(() => mutexes.records.runExclusive(() => deleteDeviceData(store)));
 }

@@ -36,21 +36,24 @@ async function resumeDeletion(store: AppStore): Promise<void> {
 }
 
 export async function launchApp(store: AppStore): Promise<void> {
-    const { data: records, hasUnreadableValues } = await readRecords(store.services.storage, updateClock(store));
-    store.setState({ records, hasUnreadableValues });
-    if (records.settings.deletionStep !== null) {
+    // Under the mutex, because a `syncShield` that ran on the initial records would clear the shield.
+    await store.mutexes.records.runExclusive(async () => {
+        const { data: records, hasUnreadableValues } = await readRecords(store.services.storage, updateClock(store));
+        store.setState({ records, hasUnreadableValues });
+    });
+    if (store.getState().records.settings.deletionStep !== null) {
         await resumeDeletion(store);
     }
     await resumeApp(store);
 }
 
-/** Runs every second. Touches storage and the native side only at midnight or when something has timed out. */
+/** Runs every second. Touches storage and the native side only on a new date, a timeout or a clock set back. */
 export async function handleClockTick(store: AppStore): Promise<void> {
-    const previousDate = store.getState().today;
+    const { today: previousDate, now: previousNow } = store.getState();
     const now = updateClock(store);
     const { records, today, nativeRelockAtMs } = store.getState();
     const hasRelocked = nativeRelockAtMs !== null && nativeRelockAtMs <= now.getTime();
-    if (today !== previousDate || hasRelocked || applyTimeouts(records, now) !== records) {
+    if (today !== previousDate || now < previousNow || hasRelocked || applyTimeouts(records, now) !== records) {
         await syncShield(store);
     }
 }

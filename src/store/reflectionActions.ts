@@ -43,33 +43,40 @@ async function requestContent(store: AppStore, request: ReflectionRequest): Prom
     }
 }
 
+/** Resolves the request for the AI text, or null when there is none to send. */
+function savePendingReflection(store: AppStore, answers: Answers, id: string): Promise<ReflectionRequest | null> {
+    return runTransaction(store, async (previousRecords, now) => {
+        const records = addReflection(previousRecords, answers, id, now);
+        const request = store.services.network.isOffline() ? null : buildRequest(records, id, now);
+        // Set before the commit, so that the template does not show for a frame ahead of the loading state.
+        if (request !== null) {
+            store.setState({ loadingReflectionId: id });
+        }
+        await commitRecords(store, records);
+        return request;
+    });
+}
+
+async function loadContent(store: AppStore, id: string, request: ReflectionRequest): Promise<void> {
+    const content = await requestContent(store, request);
+    await updateRecords(store, records => replaceTemplateText(records, id, content));
+}
+
 /**
  * Persists a pending reflection with the template text, then replaces the text if the AI answers in time. Rejects only
  * when the answers were not saved.
  */
 export async function submitReflection(store: AppStore, answers: Answers): Promise<void> {
     const id = nanoid();
-    const request = await runTransaction(store, async (previousRecords, now) => {
-        const records = addReflection(previousRecords, answers, id, now);
-        const aiRequest = store.services.network.isOffline() ? null : buildRequest(records, id, now);
-        // Set before the commit, so that the template does not show for a frame ahead of the loading state.
-        if (aiRequest !== null) {
-            store.setState({ loadingReflectionId: id });
-        }
-        await commitRecords(store, records);
-        return aiRequest;
-    });
-    if (request === null) {
-        return;
-    }
     try {
-        const content = await requestContent(store, request);
-        await updateRecords(store, records => replaceTemplateText(records, id, content));
-    } catch (error) {
-        logFailure(error);
-    }
-    if (store.getState().loadingReflectionId === id) {
-        store.setState({ loadingReflectionId: null });
+        const request = await savePendingReflection(store, answers, id);
+        if (request !== null) {
+            await loadContent(store, id, request).catch(logFailure);
+        }
+    } finally {
+        if (store.getState().loadingReflectionId === id) {
+            store.setState({ loadingReflectionId: null });
+        }
     }
 }
 

@@ -3,8 +3,9 @@ import { setLimits } from '../domain/dailyLimit';
 import type { GoalInput, Limits, Settings } from '../domain/entities';
 import { setGoal } from '../domain/goal';
 import type { AppStore } from './appStore';
+import { logFailure } from './logFailure';
 import { syncShield } from './shieldActions';
-import { sendChangedReceipt } from './subscriptionActions';
+import { refreshSubscription } from './subscriptionActions';
 import { updateRecords } from './transaction';
 
 export function saveSettings(store: AppStore, changes: Partial<Settings>): Promise<void> {
@@ -25,6 +26,6 @@ export async function saveLimits(store: AppStore, limits: Limits): Promise<void>
 export async function finishSetup(store: AppStore): Promise<void> {
     await saveSettings(store, { onboardingDone: true });
     await syncShield(store);
-    // Not awaited: set-up is complete without our server.
-    sendChangedReceipt(store);
+    // "Delete all data" also deleted the status of a plan that continues. Not awaited: set-up needs no connection.
+    refreshSubscription(store).catch(logFailure);
 }

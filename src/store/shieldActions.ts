@@ -1,4 +1,10 @@
-import { buildShieldSummary, setAppSelection, shouldApplyShield, type PermissionStatus } from '../domain/blocking';
+import {
+    buildShieldSummary,
+    discardUnreadableSelection,
+    setAppSelection,
+    shouldApplyShield,
+    type PermissionStatus,
+} from '../domain/blocking';
 import { getLocalDate } from '../domain/dates';
 import type { AppSelection } from '../domain/entities';
 import { endActiveUnlock, getActiveUnlock } from '../domain/unlock';
@@ -27,6 +33,7 @@ async function syncSelection(store: AppStore, now: Date): Promise<void> {
         await shield.setSummary(summary);
     }
     if (!shouldApplyShield(records, permissionStatus, now)) {
+        await commitRecords(store, discardUnreadableSelection(records));
         await shield.clearShield();
     } else if (records.blockConfig.appTokens !== null) {
         await applySelection(store, records.blockConfig.appTokens);

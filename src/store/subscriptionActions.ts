@@ -8,8 +8,10 @@ import { updateRecords } from './transaction';
 
 /** The server needs the receipt to allow AI reflections. Its answer never turns blocking off. */
 export async function sendReceipt(store: AppStore): Promise<void> {
-    const { storeReceipt } = store.getState().records.subscription;
-    if (storeReceipt === null) {
+    const { settings, subscription } = store.getState().records;
+    const { storeReceipt } = subscription;
+    // During a deletion, the request would create a new account.
+    if (storeReceipt === null || settings.deletionStep !== null) {
         return;
     }
     const serverStatus = await store.api.verifyReceipt(storeReceipt);
