@@ -15,8 +15,7 @@ if (wideLayoutQuery.matches) {
     startWideLayout(rootElement, pathname + search);
 } else {
     startPhone(rootElement, new URLSearchParams(search)).catch(error => {
-        rootElement.className = 'startup-error';
-        rootElement.textContent = String(error);
+        document.getElementById('startup-message')!.textContent = String(error);
         throw error;
     });
 }

@@ -10,7 +10,11 @@
         <link rel="stylesheet" href="/panel.css" />
     </head>
     <body>
-        <div id="root"></div>
+        <div id="root">
+            <p id="startup-message">
+                Loading the preview. The first build can take a minute; the terminal shows its progress and errors.
+            </p>
+        </div>
         <script src="/dev/preview/index.bundle?platform=web"></script>
     </body>
 </html>

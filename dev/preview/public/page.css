@@ -53,7 +53,8 @@ p {
     margin: 0;
 }
 
-.startup-error {
+#startup-message {
+    text-align: center;
     padding: 64px 20px;
     font: 16px/23px Inter-Regular;
 }
