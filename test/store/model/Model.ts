@@ -21,7 +21,7 @@ export const ZERO_COUNTS: DayCounts = { resists: 0, opens: 0, emergencies: 0 };
 
 interface ModelUnlock {
     endsAtMs: number;
-    /** By a monotonic clock. */
+    /** By a monotonic clock. An upper bound unless `isCertain` is true. */
     remainingMs: number;
     /** False after a fault in an action that starts or ends the unlock. The shield can then be in either state. */
     isCertain: boolean;
@@ -58,7 +58,10 @@ export class Model {
     }
 
     startUnlock(minutes: number, isCertain: boolean): void {
-        this.unlock = { endsAtMs: this.nowMs + minutes * 60_000, remainingMs: minutes * 60_000, isCertain };
+        const durationMs = minutes * 60_000;
+        // If liftShield was not reached, the native side can still have the previous unlock.
+        const remainingMs = isCertain ? durationMs : Math.max(durationMs, this.unlock?.remainingMs ?? 0);
+        this.unlock = { endsAtMs: this.nowMs + durationMs, remainingMs, isCertain };
     }
 
     endUnlock(isCertain: boolean): void {

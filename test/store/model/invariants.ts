@@ -53,15 +53,17 @@ function expectStorageToMatchModel(model: Model, device: SimulatedDevice): void 
 /** The shield is lifted only for a recorded unlock, and an acknowledged unlock lasts exactly its length. */
 function expectShieldToMatchModel({ unlock }: Model, device: SimulatedDevice): void {
     const { shield, clock } = device.services;
-    if (shield.isShielding()) {
-        expect(unlock?.isCertain).not.toBe(true);
-        return;
-    }
-    expect((shield.state.unlockEndsAtMs ?? Infinity) - clock.getNow().getTime()).toBe(unlock?.remainingMs);
+    const remainingMs = (shield.state.unlockEndsAtMs ?? Infinity) - clock.getNow().getTime();
     const storedUnlocks = readStoredValues(device, 'unlocks/').filter(
-        row => row.state === 'active' || !unlock?.isCertain,
+        row => Date.parse(row.endsAt) === unlock?.endsAtMs,
     );
-    expect(storedUnlocks.map(row => Date.parse(row.endsAt))).toContain(unlock?.endsAtMs);
+    if (unlock?.isCertain) {
+        expect(remainingMs).toBe(unlock.remainingMs);
+        expect(countRows(storedUnlocks, 'state', 'active')).toBe(1);
+    } else if (!shield.isShielding()) {
+        expect(remainingMs).toBeLessThanOrEqual(unlock?.remainingMs ?? 0);
+        expect(storedUnlocks).not.toEqual([]);
+    }
 }
 
 function expectMemoryToMatchModel(model: Model, { store }: SimulatedDevice): void {
