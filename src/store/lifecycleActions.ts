@@ -36,12 +36,9 @@ async function resumeDeletion(store: AppStore): Promise<void> {
 }
 
 export async function launchApp(store: AppStore): Promise<void> {
-    // Under the mutex, because a `syncShield` that ran on the initial records would clear the shield.
-    await store.mutexes.records.runExclusive(async () => {
-        const { data: records, hasUnreadableValues } = await readRecords(store.services.storage, updateClock(store));
-        store.setState({ records, hasUnreadableValues });
-    });
-    if (store.getState().records.settings.deletionStep !== null) {
+    const { data: records, hasUnreadableValues } = await readRecords(store.services.storage, updateClock(store));
+    store.setState({ records, hasUnreadableValues });
+    if (records.settings.deletionStep !== null) {
         await resumeDeletion(store);
     }
     await resumeApp(store);
