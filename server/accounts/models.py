@@ -12,7 +12,7 @@ class Account(AbstractBaseUser):
     tokens_expire_at = models.DateTimeField(db_index=True, help_text="The expiry of the newest refresh token.")
 
     password = None  # type: ignore[assignment]
-    last_login = None  # type: ignore[assignment]
+    last_login = None
 
     USERNAME_FIELD = "id"
 

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 
+from django.conf import settings
 from django.utils import timezone
 from rest_framework_simplejwt.authentication import JWTAuthentication
 from rest_framework_simplejwt.exceptions import InvalidToken, TokenError
@@ -32,7 +33,7 @@ def refresh_tokens(encoded_refresh_token: str) -> TokenPair:
 
 
 def _calculate_token_expiry() -> datetime:
-    return timezone.now() + RefreshToken.lifetime
+    return timezone.now() + settings.SIMPLE_JWT["REFRESH_TOKEN_LIFETIME"]
 
 
 def _issue_tokens(account: Account) -> TokenPair:

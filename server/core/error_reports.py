@@ -9,7 +9,7 @@ from django.views.debug import ExceptionReporter
 class TracebackOnlyReporter(ExceptionReporter):
     """Omits the request data, client address and settings that Django's own report includes."""
 
-    def get_traceback_text(self) -> str:
+    def get_traceback_text(self) -> str:  # type: ignore[override]
         return "".join(traceback.format_exception(self.exc_type, self.exc_value, self.tb))
 
 

@@ -1,7 +1,6 @@
 """Accepts the unsigned JSON receipts of the app's fake billing service."""
 
 import json
-from datetime import timedelta
 
 from django.conf import settings
 from django.utils import timezone
@@ -38,16 +37,3 @@ def verify_receipt(receipt: str) -> VerifiedPurchase:
         expires_at=fields["expiresAt"],
         trial_started_at=fields["startedAt"] if fields["isTrial"] else None,
     )
-
-
-def build_fake_receipt(purchase_id: str, **overrides: object) -> str:
-    """Return the receipt of a monthly plan that starts now, with `overrides` replacing its fields."""
-    now = timezone.now()
-    fields = {
-        "purchaseId": purchase_id,
-        "productId": "tarn_monthly",
-        "isTrial": False,
-        "startedAt": now.isoformat(),
-        "expiresAt": (now + timedelta(days=30)).isoformat(),
-    }
-    return json.dumps(fields | overrides)

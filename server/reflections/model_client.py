@@ -1,39 +1,39 @@
 """A vendor-neutral client for the chat-completions protocol."""
 
 import json
-import time
-from concurrent.futures import ThreadPoolExecutor
+import re
 from http import HTTPStatus
 
-import httpx
+import gevent
+import urllib3
 from django.conf import settings
 
 from reflections.errors import ModelFailedError, ModelTimeoutError
 
-# Equal to `worker_connections` in gunicorn.conf.py, so that no request waits for a free thread or connection.
-MAX_CONCURRENT_REQUESTS = 1000
+MAX_IDLE_CONNECTIONS = 500
+# A longer body is truncated and then fails to parse.
 MAX_RESPONSE_BYTES = 256 * 1024
+SURROGATE_PATTERN = re.compile(r"[\ud800-\udfff]")
 
-_executor = ThreadPoolExecutor(MAX_CONCURRENT_REQUESTS)
-_http_client = httpx.Client(limits=httpx.Limits(max_connections=MAX_CONCURRENT_REQUESTS))
+# urllib3 takes a pooled connection in constant time. httpx scans its whole pool, which saturates a busy worker.
+_connection_pool = urllib3.PoolManager(maxsize=MAX_IDLE_CONNECTIONS, retries=False)
 
 
 def request_completion(messages: list[dict[str, str]]) -> str:
     """Return the model's reply within MODEL_TIMEOUT_SECONDS, or raise ModelTimeoutError or ModelFailedError."""
-    # Socket timeouts apply to each read and not to name resolution. Waiting on a future bounds the whole call.
-    deadline = time.monotonic() + settings.MODEL_TIMEOUT_SECONDS
-    future = _executor.submit(_fetch_response_body, messages, deadline)
     try:
-        response_body = future.result(settings.MODEL_TIMEOUT_SECONDS)
-    except (TimeoutError, httpx.TimeoutException):
+        # The socket timeout restarts with each read. In gunicorn's gevent workers this bounds the whole call.
+        with gevent.Timeout(settings.MODEL_TIMEOUT_SECONDS, ModelTimeoutError):
+            response_body = _fetch_response_body(messages)
+    except urllib3.exceptions.ReadTimeoutError:
         raise ModelTimeoutError from None
-    except httpx.HTTPError as error:
+    except urllib3.exceptions.HTTPError as error:
         raise ModelFailedError(f"The model request failed with {type(error).__name__}.") from None
     return _read_reply(response_body)
 
 
-def _fetch_response_body(messages: list[dict[str, str]], deadline: float) -> bytes:
-    with _http_client.stream(
+def _fetch_response_body(messages: list[dict[str, str]]) -> bytes:
+    with _connection_pool.request(
         "POST",
         f"{settings.MODEL_BASE_URL.rstrip('/')}/chat/completions",
         headers={"Authorization": f"Bearer {settings.MODEL_API_KEY}"},
@@ -43,19 +43,11 @@ def _fetch_response_body(messages: list[dict[str, str]], deadline: float) -> byt
             settings.MODEL_TOKEN_LIMIT_PARAMETER: settings.MODEL_TOKEN_LIMIT,
         },
         timeout=settings.MODEL_TIMEOUT_SECONDS,
+        preload_content=False,
     ) as response:
-        if response.status_code != HTTPStatus.OK:
-            raise ModelFailedError(f"The model endpoint answered with status {response.status_code}.")
-
-        body = b""
-        for chunk in response.iter_bytes():
-            body += chunk
-            if len(body) > MAX_RESPONSE_BYTES:
-                raise ModelFailedError(f"The model response exceeds {MAX_RESPONSE_BYTES} bytes.")
-            # The caller has stopped waiting by now. This frees the thread and the connection.
-            if time.monotonic() > deadline:
-                raise TimeoutError
-        return body
+        if response.status != HTTPStatus.OK:
+            raise ModelFailedError(f"The model endpoint answered with status {response.status}.")
+        return response.read(MAX_RESPONSE_BYTES)
 
 
 def _read_reply(response_body: bytes) -> str:
@@ -70,6 +62,8 @@ def _read_reply(response_body: bytes) -> str:
         case {"choices": [{"message": {"refusal": refusal}}, *_]} if refusal:
             raise ModelFailedError("The model refused the request.")
         case {"choices": [{"message": {"content": str(content)}}, *_]}:
+            if SURROGATE_PATTERN.search(content):
+                raise ModelFailedError("The model's reply is not valid Unicode.")
             # Some servers put the model's reasoning before the reply, with or without an opening tag.
             return content.rpartition("</think>")[2].strip()
         case _:

@@ -5,24 +5,19 @@ from django.utils import timezone
 from accounts.models import Account
 from subscriptions.errors import QuotaExceededError, SubscriptionRequiredError
 from subscriptions.models import Purchase
-from subscriptions.services import find_entitled_purchase
 
 
 def consume_daily_quota(account: Account) -> None:
-    """Count one reflection against the purchase that entitles `account`, for the current UTC date."""
-    purchase = find_entitled_purchase(account)
-    if purchase is None:
-        raise SubscriptionRequiredError
-
+    """Count one reflection on the current UTC date against the purchases that entitle `account`."""
     today = timezone.now().date()
+    purchases = Purchase.objects.filter_entitled().filter(account=account)
+    purchases_with_quota = purchases.exclude(quota_date=today, quota_used_count__gte=settings.DAILY_REFLECTION_QUOTA)
+    next_used_count = Case(When(quota_date=today, then=F("quota_used_count") + 1), default=1)
+
     # One conditional UPDATE checks and counts, so concurrent workers cannot exceed the quota.
-    updated_row_count = (
-        Purchase.objects.filter(pk=purchase.pk)
-        .exclude(quota_date=today, quota_used_count__gte=settings.DAILY_REFLECTION_QUOTA)
-        .update(
-            quota_used_count=Case(When(quota_date=today, then=F("quota_used_count") + 1), default=1),
-            quota_date=today,
-        )
-    )
-    if updated_row_count == 0:
+    updated_row_count = purchases_with_quota.update(quota_used_count=next_used_count, quota_date=today)
+    if updated_row_count > 0:
+        return
+    if purchases.exists():
         raise QuotaExceededError(f"The quota of {settings.DAILY_REFLECTION_QUOTA} reflections per UTC day is used.")
+    raise SubscriptionRequiredError

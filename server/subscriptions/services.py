@@ -25,13 +25,9 @@ class Subscription:
     trial_started_at: datetime | None = None
 
 
-def find_entitled_purchase(account: Account) -> Purchase | None:
-    return Purchase.objects.filter_entitled().filter(account=account).order_by("-expires_at").first()
-
-
 def get_subscription(account: Account) -> Subscription:
     """Describe the purchase that entitles `account`, or else the one that expired last."""
-    entitled_purchase = find_entitled_purchase(account)
+    entitled_purchase = Purchase.objects.filter_entitled().filter(account=account).order_by("-expires_at").first()
     purchase = entitled_purchase or account.purchases.order_by(F("expires_at").desc(nulls_last=True)).first()
     if purchase is None:
         return Subscription(SubscriptionStatus.NONE)

@@ -89,8 +89,6 @@ LOGGING = {
         # Django's default handlers would mail the operators for every request with an unknown Host header.
         "django": {"handlers": []},
         "django.request": {"handlers": ["mail"]},
-        # At INFO, httpx logs each URL, and Google Play's URLs contain the purchase token.
-        "httpx": {"level": "WARNING"},
     },
 }
 
@@ -108,3 +106,6 @@ RECEIPT_VERIFIERS = {
     "app_store": "subscriptions.verifiers.app_store.verify_receipt",
     "google_play": "subscriptions.verifiers.google_play.verify_receipt",
 }
+# Declared for the type checker. Only the production settings use these verifiers and assign the paths.
+APP_STORE_ROOT_CERTIFICATE_PATH: Path
+GOOGLE_PLAY_KEY_PATH: Path

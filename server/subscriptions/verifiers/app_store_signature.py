@@ -81,6 +81,6 @@ def _verify_signature(token: str, leaf: x509.Certificate) -> dict[str, Any]:
     if not isinstance(public_key, EllipticCurvePublicKey):
         raise InvalidReceiptError("The leaf certificate must hold an elliptic curve key.")
     try:
-        return jwt.decode(token, public_key, algorithms=[SIGNATURE_ALGORITHM])
+        return jwt.decode(token, jwt.Key.load(public_key, SIGNATURE_ALGORITHM), algorithms=[SIGNATURE_ALGORITHM])
     except jwt.PyJWTError as error:
         raise InvalidReceiptError("The signature does not match the payload.") from error

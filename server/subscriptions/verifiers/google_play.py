@@ -30,12 +30,12 @@ def verify_receipt(purchase_token: str) -> VerifiedPurchase:
     requested_at = timezone.now()
     response = fetch_subscription(purchase_token)
 
-    if response.status_code in (HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND):
+    if response.status in (HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND):
         raise InvalidReceiptError(f"Google Play has no such purchase token for {settings.APPLICATION_ID}.")
-    if response.status_code == HTTPStatus.GONE:
+    if response.status == HTTPStatus.GONE:
         return VerifiedPurchase(purchase_token, SubscriptionStatus.EXPIRED, requested_at)
-    if response.status_code != HTTPStatus.OK:
-        raise StoreUnavailableError(f"Google Play answered with status {response.status_code}.")
+    if response.status != HTTPStatus.OK:
+        raise StoreUnavailableError(f"Google Play answered with status {response.status}.")
 
     try:
         return _read_subscription(response.json(), purchase_token, requested_at)
