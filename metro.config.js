@@ -1,8 +1,10 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
+const escapedRoot = __dirname.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
     resolver: {
-        // The server's virtual environment and Swift's build output hold thousands of files that Metro would watch.
-        blockList: [/[\\/]\.venv[\\/]/, /[\\/]\.build[\\/]/],
+        // Other tools create and remove temporary directories in these, which crashes Metro's file watcher.
+        blockList: [new RegExp(`^${escapedRoot}[\\\\/](android|build|ios|server)([\\\\/]|$)`)],
     },
 });
