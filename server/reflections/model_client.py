@@ -24,12 +24,20 @@ def request_completion(messages: list[dict[str, str]]) -> str:
     try:
         # The socket timeout restarts with each read. In gunicorn's gevent workers this bounds the whole call.
         with gevent.Timeout(settings.MODEL_TIMEOUT_SECONDS, ModelTimeoutError):
-            response_body = _fetch_response_body(messages)
+            response_body = _fetch_with_retry(messages)
     except urllib3.exceptions.ReadTimeoutError:
         raise ModelTimeoutError from None
     except urllib3.exceptions.HTTPError as error:
         raise ModelFailedError(f"The model request failed with {type(error).__name__}.") from None
     return _read_reply(response_body)
+
+
+def _fetch_with_retry(messages: list[dict[str, str]]) -> bytes:
+    try:
+        return _fetch_response_body(messages)
+    except urllib3.exceptions.ProtocolError:
+        # The endpoint can close an idle connection just as it is reused. The pool then opens a new one.
+        return _fetch_response_body(messages)
 
 
 def _fetch_response_body(messages: list[dict[str, str]]) -> bytes:

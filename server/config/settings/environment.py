@@ -35,6 +35,13 @@ def get_required_file_path(name: str) -> Path:
     return path
 
 
+def get_required_url(name: str) -> str:
+    url = get_required_variable(name)
+    if not url.startswith(("https://", "http://")):
+        raise ImproperlyConfigured(f"{name} must start with https:// or http://; received {url}.")
+    return url
+
+
 def split_comma_separated(value: str) -> list[str]:
     return [item.strip() for item in value.split(",") if item.strip()]
 

@@ -8,6 +8,7 @@ from config.settings.environment import (
     get_database_config,
     get_optional_variable,
     get_required_file_path,
+    get_required_url,
     get_required_variable,
     split_comma_separated,
 )
@@ -32,7 +33,7 @@ SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
 CSRF_COOKIE_SECURE = True
 
-MODEL_BASE_URL = get_required_variable("MODEL_BASE_URL")
+MODEL_BASE_URL = get_required_url("MODEL_BASE_URL")
 MODEL_API_KEY = get_required_variable("MODEL_API_KEY")
 MODEL_NAME = get_required_variable("MODEL_NAME")
 MODEL_TOKEN_LIMIT = int(get_optional_variable("MODEL_TOKEN_LIMIT", str(base.MODEL_TOKEN_LIMIT)))

@@ -50,6 +50,11 @@ def test_rejects_a_short_secret_key():
         load_settings(SECRET_KEY="change-me")
 
 
+def test_rejects_a_model_address_without_a_scheme():
+    with pytest.raises(ImproperlyConfigured, match="MODEL_BASE_URL must start with https://"):
+        load_settings(MODEL_BASE_URL="model.example.com/v1")
+
+
 def test_rejects_a_key_path_without_a_file(tmp_path):
     with pytest.raises(ImproperlyConfigured, match="GOOGLE_PLAY_KEY_PATH must name an existing file"):
         load_settings(GOOGLE_PLAY_KEY_PATH=str(tmp_path / "missing.json"))

@@ -33,7 +33,7 @@ class FakeModelServer(ThreadingHTTPServer):
         self.requests = []
         self.status = 200
         self.body = build_completion(REFLECTION_TEXT)
-        self.closes_without_response = False
+        self.dropped_request_count = 0
         self.header_delay_seconds = 0
         self.byte_delay_seconds = 0
 
@@ -42,7 +42,7 @@ class CompletionHandler(BaseHTTPRequestHandler):
     def do_POST(self):
         request_body = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
         self.server.requests.append(RecordedRequest(self.path, dict(self.headers), request_body))
-        if not self.server.closes_without_response:
+        if len(self.server.requests) > self.server.dropped_request_count:
             with suppress(ConnectionError):
                 self.write_response(self.server.body.encode())
 
