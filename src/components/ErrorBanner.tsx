@@ -1,7 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Banner } from './Banner';
+import { KeepVisibleContext } from './ScreenScrollView';
 
 interface ErrorBannerProps {
     /** What did not happen. */
@@ -11,6 +13,13 @@ interface ErrorBannerProps {
 }
 
 export function ErrorBanner({ title, message }: ErrorBannerProps): ReactNode {
+    const keepVisible = use(KeepVisibleContext);
     useAnnouncement(message && `${title}. ${message}`);
-    return message !== null && <Banner tone="danger" icon={CircleAlert} title={title} message={message} />;
+    return (
+        message !== null && (
+            <View ref={keepVisible} collapsable={false}>
+                <Banner tone="danger" icon={CircleAlert} title={title} message={message} />
+            </View>
+        )
+    );
 }

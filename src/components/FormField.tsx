@@ -7,7 +7,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { GAP, layoutStyles, PANEL_PADDING, RADII } from '../theme/layout';
 import { FONTS, MAX_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
-import { FocusedFieldContext } from './ScreenScrollView';
+import { KeepVisibleContext } from './ScreenScrollView';
 
 interface FormFieldProps {
     label: string;
@@ -36,7 +36,7 @@ export function FormField({
     ...inputProps
 }: FormFieldProps): ReactNode {
     const { colors } = useTheme();
-    const setFocusedField = use(FocusedFieldContext);
+    const keepVisible = use(KeepVisibleContext);
     const fieldView = useRef<View>(null);
     const [isFocused, setIsFocused] = useState(false);
     const length = countCharacters(inputProps.value);
@@ -48,7 +48,7 @@ export function FormField({
 
     function handleFocusChange(hasFocus: boolean): void {
         setIsFocused(hasFocus);
-        setFocusedField?.(hasFocus ? fieldView.current : null);
+        keepVisible?.(hasFocus ? fieldView.current : null);
     }
 
     return (
@@ -98,7 +98,7 @@ export const fieldStyles = StyleSheet.create({
     box: {
         minHeight: 54,
         paddingHorizontal: PANEL_PADDING,
-        paddingVertical: 13,
+        paddingVertical: 14,
         borderRadius: RADII.control,
         borderWidth: 1.5,
     },

@@ -4,18 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeProvider';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
-import {
-    DURATIONS_MS,
-    GAP,
-    layoutStyles,
-    MAX_CONTENT_WIDTH,
-    SCREEN_MARGIN,
-    SHORT_WINDOW_HEIGHT,
-} from '../theme/layout';
-import { LANDSCAPE_ASPECT_RATIO, LandscapeIllustration } from './LandscapeIllustration';
+import { DURATIONS_MS, GAP, HEADER_HEIGHT, layoutStyles, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../theme/layout';
+import { LandscapeBackdrop } from './LandscapeBackdrop';
 import { ScreenScrollView, type ScrollEdges } from './ScreenScrollView';
 
-const HEADER_HEIGHT = 58;
 // A taller footer, as with large text on a small phone, would leave too little room. It scrolls with the content.
 const MAX_PINNED_FOOTER_RATIO = 0.4;
 
@@ -27,13 +19,6 @@ interface ScreenProps extends PropsWithChildren {
     footer?: ReactNode;
     /** The footer's last line. It is hidden while the keyboard is open. */
     footerLink?: ReactNode;
-}
-
-function LandscapeBackdrop(): ReactNode {
-    const window = useWindowDimensions();
-    const height = Math.min(window.width, MAX_CONTENT_WIDTH) / LANDSCAPE_ASPECT_RATIO;
-    const overlapRatio = window.height < SHORT_WINDOW_HEIGHT ? 0.27 : 0.16;
-    return <LandscapeIllustration style={[styles.landscape, { marginBottom: -height * overlapRatio }]} />;
 }
 
 /** A fixed header, scrolling content and a footer, clear of the safe areas and the keyboard. */

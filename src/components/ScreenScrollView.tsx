@@ -2,8 +2,8 @@ import { createContext, useCallback, useRef, type PropsWithChildren, type ReactN
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GAP } from '../theme/layout';
 
-/** A field passes its view on focus and null on blur. */
-export const FocusedFieldContext = createContext<((field: View | null) => void) | null>(null);
+/** Takes the view that the screen must keep scrolled into view, such as the focused field, or null for none. */
+export const KeepVisibleContext = createContext<((view: View | null) => void) | null>(null);
 
 export interface ScrollEdges {
     hasContentAbove: boolean;
@@ -15,19 +15,19 @@ interface ScreenScrollViewProps extends PropsWithChildren {
     onEdgesChange(edges: ScrollEdges): void;
 }
 
-/** Keeps the focused field and the message below it in view when the keyboard opens or the field grows. */
+/** Scrolls to the view given through `KeepVisibleContext`, also when the keyboard opens or the content grows. */
 export function ScreenScrollView({ contentStyle, onEdgesChange, children }: ScreenScrollViewProps): ReactNode {
     const scrollView = useRef<ScrollView>(null);
     const contentView = useRef<View>(null);
-    const focusedField = useRef<View | null>(null);
+    const targetView = useRef<View | null>(null);
     const metrics = useRef({ offset: 0, viewportHeight: 0, contentHeight: 0 });
 
-    const revealField = useCallback((field: View | null) => {
-        focusedField.current = field;
-        if (field === null || contentView.current === null) {
+    const keepVisible = useCallback((view: View | null) => {
+        targetView.current = view;
+        if (view === null || contentView.current === null) {
             return;
         }
-        field.measureLayout(contentView.current, (_left, top, _width, height) => {
+        view.measureLayout(contentView.current, (_left, top, _width, height) => {
             const minOffset = top + height + GAP - metrics.current.viewportHeight;
             if (metrics.current.offset < minOffset) {
                 scrollView.current?.scrollTo({ y: minOffset });
@@ -42,7 +42,7 @@ export function ScreenScrollView({ contentStyle, onEdgesChange, children }: Scre
 
     function handleResize(changes: Partial<typeof metrics.current>): void {
         updateMetrics(changes);
-        revealField(focusedField.current);
+        keepVisible(targetView.current);
     }
 
     return (
@@ -56,7 +56,7 @@ export function ScreenScrollView({ contentStyle, onEdgesChange, children }: Scre
             onLayout={event => handleResize({ viewportHeight: event.nativeEvent.layout.height })}
             onContentSizeChange={(_width, contentHeight) => handleResize({ contentHeight })}>
             <View ref={contentView} collapsable={false} style={[styles.grow, contentStyle]}>
-                <FocusedFieldContext value={revealField}>{children}</FocusedFieldContext>
+                <KeepVisibleContext value={keepVisible}>{children}</KeepVisibleContext>
             </View>
         </ScrollView>
     );

@@ -25,6 +25,6 @@ export function ScreenTitle({ title, subtitle, isCentered }: ScreenTitleProps): 
 }
 
 const styles = StyleSheet.create({
-    container: { alignSelf: 'stretch', gap: GAP, marginTop: 20 },
+    container: { alignSelf: 'stretch', gap: GAP, marginTop: 16, marginBottom: 4 },
     withSubtitle: { marginBottom: GAP },
 });

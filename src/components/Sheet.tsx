@@ -7,6 +7,7 @@ import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { DURATIONS_MS, GAP, MAX_CONTENT_WIDTH, RADII, SCREEN_MARGIN } from '../theme/layout';
 import { AppText } from './AppText';
+import { KeepVisibleContext } from './ScreenScrollView';
 
 const ENTRANCE_OFFSET = 160;
 const DISMISS_DISTANCE = 70;
@@ -73,7 +74,8 @@ function SheetPanel({ title, subtitle, onClose, children }: SheetProps): ReactNo
                         alwaysBounceVertical={false}
                         keyboardShouldPersistTaps="handled"
                         contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, GAP) }]}>
-                        {children}
+                        {/* The screen behind the sheet must not scroll for the sheet's content. */}
+                        <KeepVisibleContext value={null}>{children}</KeepVisibleContext>
                     </ScrollView>
                 </Animated.View>
             </View>

@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 
 export const SCREEN_MARGIN = 20;
 export const MAX_CONTENT_WIDTH = 520;
-/** Below this height, decoration gives up space to content. */
-export const SHORT_WINDOW_HEIGHT = 700;
+export const HEADER_HEIGHT = 58;
 export const GAP = 12;
 export const PANEL_PADDING = 16;
 export const MIN_TOUCH_SIZE = 48;

@@ -55,7 +55,7 @@ export function AppsScreen(): ReactNode {
             isSaveSecondary={hasPermission && !hasApps}
             onSave={submitSelection}>
             <ScreenTitle
-                title="Which apps pull you away?"
+                title={'Which apps pull\nyou away?'}
                 subtitle="Pick single apps or whole categories. Start with the ones you open without thinking."
             />
             {!hasPermission && (

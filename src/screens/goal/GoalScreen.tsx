@@ -62,7 +62,7 @@ export function GoalScreen(): ReactNode {
             errorMessage={errorMessage}
             saveLabel="Save goal"
             onSave={submitGoal}>
-            <ScreenTitle title="What are you working toward?" />
+            <ScreenTitle title={'What are you\nworking toward?'} />
             <View style={layoutStyles.sectionStart}>
                 <FormField
                     ref={titleInput}

@@ -10,33 +10,38 @@ import { EffortPanel } from './EffortPanel';
 import { GoalSummary } from './GoalSummary';
 import { OpenLimitPanel } from './OpenLimitPanel';
 import { ProgressPanel } from './ProgressPanel';
-import { ResistToast } from './ResistToast';
+import { ResistConfirmation } from './ResistConfirmation';
 import { ShortcutButtons } from './ShortcutButtons';
 import { UnreadableRecordBanner } from './UnreadableRecordBanner';
 
 export function HomeScreen({ navigation, route }: NativeStackScreenProps<RouteParameters, 'Home'>): ReactNode {
     const resistedReflectionId = route.params?.resistedReflectionId;
     return (
-        <>
-            <Screen
-                hasLandscape
-                headerStart={<BlockingStatusPill />}
-                headerEnd={
-                    <RoundButton
-                        icon={Settings}
-                        accessibilityLabel="Settings"
-                        onPress={() => navigation.navigate('Settings')}
-                    />
-                }>
-                <GoalSummary />
-                <BlockingBanner />
-                <UnreadableRecordBanner />
-                <OpenLimitPanel />
-                <ProgressPanel />
-                <EffortPanel />
-                <ShortcutButtons />
-            </Screen>
-            {resistedReflectionId !== undefined && <ResistToast key={resistedReflectionId} />}
-        </>
+        <Screen
+            hasLandscape
+            headerStart={
+                resistedReflectionId === undefined ? (
+                    <BlockingStatusPill />
+                ) : (
+                    <ResistConfirmation key={resistedReflectionId}>
+                        <BlockingStatusPill />
+                    </ResistConfirmation>
+                )
+            }
+            headerEnd={
+                <RoundButton
+                    icon={Settings}
+                    accessibilityLabel="Settings"
+                    onPress={() => navigation.navigate('Settings')}
+                />
+            }>
+            <GoalSummary />
+            <BlockingBanner />
+            <UnreadableRecordBanner />
+            <OpenLimitPanel />
+            <ProgressPanel />
+            <EffortPanel />
+            <ShortcutButtons />
+        </Screen>
     );
 }

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
+import { LandscapeBackdrop } from '../../components/LandscapeBackdrop';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useSetupFlow } from '../../hooks/useSetupFlow';
-import { layoutStyles } from '../../theme/layout';
 import { OnboardingProgress } from './OnboardingProgress';
 
 export function IntroScreen(): ReactNode {
@@ -15,7 +15,6 @@ export function IntroScreen(): ReactNode {
     const { errorMessage, runAction } = useActionRunner();
     return (
         <Screen
-            hasLandscape
             headerStart={<AppText variant="title">Tarn</AppText>}
             headerEnd={<OnboardingProgress stepNumber={1} />}
             footer={
@@ -24,12 +23,18 @@ export function IntroScreen(): ReactNode {
                     <Button label="Begin" onPress={() => runAction(() => leaveScreen('permission'))} />
                 </>
             }>
-            <View style={layoutStyles.centered}>
-                <ScreenTitle
-                    title="A mirror between you and the scroll."
-                    subtitle="When you reach for a distracting app, Tarn asks two questions and shows you the goal you chose, in your own words. Then you decide."
-                />
-            </View>
+            <View style={styles.upperSpacer} />
+            <LandscapeBackdrop />
+            <View style={styles.lowerSpacer} />
+            <ScreenTitle
+                title="A mirror between you and the scroll."
+                subtitle="When you reach for a distracting app, Tarn asks two questions and shows you the goal you chose, in your own words. Then you decide."
+            />
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    upperSpacer: { flexGrow: 1, maxHeight: 62 },
+    lowerSpacer: { flexGrow: 1, maxHeight: 20 },
+});

@@ -1,7 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Row';
 import { useAppState } from '../../context/StoreProvider';
@@ -13,8 +13,8 @@ export function OfferSummary({ hasTrial }: { hasTrial: boolean }): ReactNode {
     const today = useAppState(state => state.today);
     return (
         <View>
-            <AppText variant="display" accessibilityRole="header">
-                {hasTrial ? `Try it free for ${TRIAL_DAY_COUNT} days.` : 'Keep your goal in view.'}
+            <AppText variant="display" accessibilityRole="header" style={styles.title}>
+                {hasTrial ? `Try it free for ${TRIAL_DAY_COUNT}\u00A0days.` : 'Keep your goal in view.'}
             </AppText>
             <Row icon={LockOpen} tone="primary" title="Today" detail="Blocking and reflections start." />
             {hasTrial ? (
@@ -29,3 +29,7 @@ export function OfferSummary({ hasTrial }: { hasTrial: boolean }): ReactNode {
         </View>
     );
 }
+
+const styles = StyleSheet.create({
+    title: { marginBottom: 8 },
+});

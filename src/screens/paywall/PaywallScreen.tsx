@@ -13,6 +13,7 @@ import { useTheme } from '../../context/ThemeProvider';
 import { getPlanPeriod, PRODUCT_IDS, TRIAL_DAY_COUNT, type Plan } from '../../domain/subscription';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { GAP } from '../../theme/layout';
 import { OfferSummary } from './OfferSummary';
 import { PlanOptions } from './PlanOptions';
 import { usePlans } from './usePlans';
@@ -56,39 +57,32 @@ export function PaywallScreen(): ReactNode {
     useAnnouncement(visibleNotice?.title ?? null);
 
     return (
-        <Screen
-            hasLandscape
-            headerEnd={<PillButton label="Not now" onPress={leavePaywall} />}
-            footer={
-                <>
-                    {visibleNotice && <Banner {...visibleNotice} />}
-                    <ErrorBanner title="That didn’t open" message={errorMessage} />
-                    {status === 'failed' && <Button label="Try again" onPress={loadPlans} />}
-                    {selectedPlan && (
-                        <PurchaseButton plan={selectedPlan} onPress={() => startPurchase(selectedPlan.productId)} />
-                    )}
-                </>
-            }
-            footerLink={
+        <Screen hasLandscape headerEnd={<PillButton label="Not now" onPress={leavePaywall} />}>
+            <OfferSummary hasTrial={selectedPlan?.isTrialEligible ?? false} />
+            {/* Not a pinned footer: on a small phone that would offer the purchase before the plans are in view. */}
+            <View style={styles.purchase}>
+                {status === 'loading' && <LoadingPanel />}
+                {selectedPlan && (
+                    <PlanOptions plans={plans} selectedPlan={selectedPlan} onSelect={setSelectedProductId} />
+                )}
+                {visibleNotice && <Banner {...visibleNotice} />}
+                {status === 'failed' && <Button label="Try again" onPress={loadPlans} />}
+                {selectedPlan && (
+                    <PurchaseButton plan={selectedPlan} onPress={() => startPurchase(selectedPlan.productId)} />
+                )}
                 <View style={styles.links}>
                     <TextLink label="Restore" onPress={startRestore} />
                     <TextLink label="Terms" onPress={() => openUrl(termsUrl)} />
                     <TextLink label="Privacy" onPress={() => openUrl(privacyPolicyUrl)} />
                 </View>
-            }>
-            <OfferSummary hasTrial={selectedPlan?.isTrialEligible ?? false} />
-            <View style={styles.plans}>
-                {status === 'loading' && <LoadingPanel />}
-                {selectedPlan && (
-                    <PlanOptions plans={plans} selectedPlan={selectedPlan} onSelect={setSelectedProductId} />
-                )}
+                <ErrorBanner title="That didn’t open" message={errorMessage} />
             </View>
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
-    plans: { marginTop: 'auto', marginBottom: -8 },
+    purchase: { marginTop: 'auto', gap: GAP },
     loadingPanel: { minHeight: 140, alignItems: 'center', justifyContent: 'center' },
     links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 32, paddingVertical: 8 },
 });

@@ -6,9 +6,9 @@ import { useAppState } from '../../context/StoreProvider';
 import { useTheme } from '../../context/ThemeProvider';
 import { formatCount, formatCountdown } from '../../domain/formatting';
 import { selectRemainingUnlockSeconds } from '../../store/selectors';
-import { SHORT_WINDOW_HEIGHT } from '../../theme/layout';
 
 const SIZE = 226;
+const MAX_WINDOW_HEIGHT_RATIO = 0.335;
 const STROKE_WIDTH = 8;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
@@ -18,7 +18,7 @@ export function CountdownRing({ totalMinutes }: { totalMinutes: number }): React
     const { colors } = useTheme();
     const remainingSeconds = useAppState(selectRemainingUnlockSeconds);
     const elapsedRatio = 1 - remainingSeconds / (totalMinutes * 60);
-    const size = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 196 : SIZE;
+    const size = Math.min(SIZE, Math.floor(useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO));
     return (
         <View
             accessible
