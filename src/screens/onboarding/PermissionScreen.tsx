@@ -113,6 +113,9 @@ export function PermissionScreen({
                         detail="Your screen time is never uploaded."
                     />
                 </RowPanel>
+                {!isGranted && !shield.capabilities.usesAccessibilityService && (
+                    <AppText variant="caption">Your iPhone needs a passcode and an Apple Account for this.</AppText>
+                )}
             </Screen>
             <AccessibilityDisclosureSheet
                 isVisible={disclosureState === 'visible'}

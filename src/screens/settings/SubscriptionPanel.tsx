@@ -12,7 +12,9 @@ import { formatDate } from '../../domain/formatting';
 import { getPlanPeriod, PRODUCT_IDS } from '../../domain/subscription';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { logFailure } from '../../store/logFailure';
 import { selectIsEntitled } from '../../store/selectors';
+import { refreshSubscription } from '../../store/subscriptionActions';
 
 function describePlanDate({ status, expiresAt, willRenew }: Subscription, today: LocalDate): string {
     if (expiresAt === null) {
@@ -33,6 +35,15 @@ export function SubscriptionPanel(): ReactNode {
     const hasPlan = useAppState(selectIsEntitled);
     const today = useAppState(state => state.today);
     const period = getPlanPeriod(subscription.productId);
+
+    function manageSubscription(): Promise<void> {
+        return runAction(async store => {
+            await billing.openSubscriptionManagement(PRODUCT_IDS[period]);
+            // The App Store's sheet opens inside the app, so no foreground event follows it.
+            await refreshSubscription(store).catch(logFailure);
+        });
+    }
+
     return (
         <>
             <RowPanel>
@@ -43,7 +54,7 @@ export function SubscriptionPanel(): ReactNode {
                         title={`${PLAN_NAMES[period]} plan`}
                         detail={describePlanDate(subscription, today)}
                         value="Manage"
-                        onPress={() => runAction(() => billing.openSubscriptionManagement(PRODUCT_IDS[period]))}
+                        onPress={manageSubscription}
                     />
                 ) : (
                     <LinkRow
