@@ -5,7 +5,10 @@ import { getLoopbackUrl } from './dev/ports';
 import { buildApiEnvironment, buildManageCommand } from './dev/serverCommands';
 import { BASE_PORT, findChromiumPath, getWorkerPorts, RUN_DIRECTORY, WORKER_COUNT } from './e2e/environment';
 
-const PREVIEW_BUILD_TIMEOUT_MS = 300_000;
+// The timeouts only end a run that hangs. They are long enough for an overloaded machine.
+const SERVER_START_TIMEOUT_MS = 600_000;
+const TEST_TIMEOUT_MS = 300_000;
+const STEP_TIMEOUT_MS = 30_000;
 
 const apiServers = Array.from({ length: WORKER_COUNT }, (_, parallelIndex) => {
     const ports = getWorkerPorts(parallelIndex);
@@ -17,6 +20,7 @@ const apiServers = Array.from({ length: WORKER_COUNT }, (_, parallelIndex) => {
         command: `rm -f "${databasePath}"* && ${buildManageCommand('migrate')} && ${runCommand} > "${logPath}" 2>&1`,
         env: { ...buildApiEnvironment(ports), DATABASE_URL: `sqlite:///${databasePath}` },
         url: `${getLoopbackUrl(ports.api)}/health`,
+        timeout: SERVER_START_TIMEOUT_MS,
     };
 });
 
@@ -28,8 +32,10 @@ export default defineConfig({
     workers: WORKER_COUNT,
     forbidOnly: Boolean(process.env.CI),
     reporter: 'list',
-    timeout: 60_000,
+    timeout: TEST_TIMEOUT_MS,
+    expect: { timeout: STEP_TIMEOUT_MS },
     use: {
+        actionTimeout: STEP_TIMEOUT_MS,
         baseURL: getLoopbackUrl(BASE_PORT),
         colorScheme: 'dark',
         locale: 'en-US',
@@ -40,7 +46,11 @@ export default defineConfig({
     },
     projects: [
         { name: 'e2e', testDir: 'e2e', testIgnore: 'e2e/screenshots/**' },
-        { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+        {
+            name: 'screenshots',
+            testDir: 'e2e/screenshots',
+            use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+        },
     ],
     webServer: [
         {
@@ -48,7 +58,7 @@ export default defineConfig({
             command: 'npx tsx dev/preview/server/main.ts',
             env: { PORT: String(BASE_PORT), OUTPUT_DIRECTORY: path.join(RUN_DIRECTORY, 'preview') },
             url: getLoopbackUrl(BASE_PORT),
-            timeout: PREVIEW_BUILD_TIMEOUT_MS,
+            timeout: SERVER_START_TIMEOUT_MS,
         },
         ...apiServers,
     ],

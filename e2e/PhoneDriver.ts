@@ -1,10 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import type { CDPSession, Locator, Page } from '@playwright/test';
 import type { ModelMode } from '../dev/modelServer/modes';
 import type { PhoneSettings } from '../dev/preview/phone/phoneSettings';
 import type { ScenarioName } from '../dev/scenarios/definitions';
 import type { LocalDate, LocalTime } from '../src/domain/entities';
 
-export const SCREEN_SIZES = {
+const SCREEN_SIZES = {
     small: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
     standard: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
     large: { width: 430, height: 932, insets: { top: 59, bottom: 34 } },
@@ -12,15 +12,24 @@ export const SCREEN_SIZES = {
 
 export type ScreenSize = keyof typeof SCREEN_SIZES;
 
-/** Operates the simulated phone around the app. Tests operate the app itself through `page`. */
+/** Operates the simulated phone around the app. `AppDriver` operates the app itself. */
 export class PhoneDriver {
     readonly shield: Locator;
     /** Visible only while the blocked app is open and not shielded. */
     readonly blockedApp: Locator;
 
-    constructor(private readonly page: Page) {
+    constructor(
+        private readonly page: Page,
+        private readonly session: CDPSession,
+    ) {
         this.shield = page.getByRole('region', { name: 'Shield', exact: true });
         this.blockedApp = page.getByRole('region', { name: 'Blocked app', exact: true });
+    }
+
+    async setScreenSize(screenSize: ScreenSize) {
+        const { width, height, insets } = SCREEN_SIZES[screenSize];
+        await this.page.setViewportSize({ width, height });
+        await this.session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     }
 
     /** Launches the app at `time` on today's real date, because the server checks receipts against its own clock. */
@@ -67,10 +76,6 @@ export class PhoneDriver {
 
     advanceToMidnight() {
         return this.page.evaluate(() => window.previewController.advanceToMidnight());
-    }
-
-    getSnapshot() {
-        return this.page.evaluate(() => window.previewController.getSnapshot());
     }
 
     /** Enters `value` in the open date or time picker and confirms it. */

@@ -3,29 +3,20 @@ import { test as baseTest, expect } from '@playwright/test';
 import { createModelServer } from '../dev/modelServer/createModelServer';
 import { getLoopbackUrl } from '../dev/ports';
 import type { ServerUrls } from '../dev/preview/globals';
+import { AppDriver } from './AppDriver';
 import { getWorkerPorts } from './environment';
-import { PhoneDriver, SCREEN_SIZES, type ScreenSize } from './PhoneDriver';
+import { PhoneDriver } from './PhoneDriver';
 
-const HTTP_ERROR_PATTERN = /^Failed to load resource: the server responded with a status of (\d+)/;
-
-interface Fixtures {
-    /** An option: `test.use({ screenSize: 'small' })` sets the viewport and the safe-area insets. */
-    screenSize: ScreenSize;
+export interface Fixtures {
     /** The worker's Django server, and a fake model server that lasts for this test only. */
     serverUrls: ServerUrls;
     /** Fails the test on a page error or console error. Chromium logs each HTTP error status as a console error. */
-    errorMonitor: { allowHttpStatus(status: number): void };
+    errorMonitor: { allowHttpStatus(status: number): void; allowConsoleError(substring: string): void };
     phone: PhoneDriver;
+    app: AppDriver;
 }
 
 export const test = baseTest.extend<Fixtures>({
-    screenSize: ['standard', { option: true }],
-
-    viewport: async ({ screenSize }, provide) => {
-        const { width, height } = SCREEN_SIZES[screenSize];
-        await provide({ width, height });
-    },
-
     serverUrls: [
         async ({ context }, provide, { parallelIndex }) => {
             const ports = getWorkerPorts(parallelIndex);
@@ -45,25 +36,30 @@ export const test = baseTest.extend<Fixtures>({
     errorMonitor: [
         async ({ page }, provide) => {
             const errors: string[] = [];
-            const allowedStatuses = new Set<number>();
+            const allowedSubstrings: string[] = [];
             page.on('pageerror', error => errors.push(error.stack ?? error.message));
             page.on('console', message => {
-                const httpStatus = Number(HTTP_ERROR_PATTERN.exec(message.text())?.[1]);
-                if (message.type() === 'error' && !allowedStatuses.has(httpStatus)) {
+                const isAllowed = allowedSubstrings.some(substring => message.text().includes(substring));
+                if (message.type() === 'error' && !isAllowed) {
                     errors.push(`${message.text()} (${message.location().url})`);
                 }
             });
-            await provide({ allowHttpStatus: status => allowedStatuses.add(status) });
+            await provide({
+                allowHttpStatus: status => allowedSubstrings.push(`the server responded with a status of ${status}`),
+                allowConsoleError: substring => allowedSubstrings.push(substring),
+            });
             expect(errors, 'page errors and console errors').toEqual([]);
         },
         { auto: true },
     ],
 
-    phone: async ({ page, context, screenSize }, provide) => {
-        const session = await context.newCDPSession(page);
-        await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SCREEN_SIZES[screenSize].insets });
-        await provide(new PhoneDriver(page));
+    phone: async ({ page, context }, provide) => {
+        const phone = new PhoneDriver(page, await context.newCDPSession(page));
+        await phone.setScreenSize('standard');
+        await provide(phone);
     },
+
+    app: ({ page, phone }, provide) => provide(new AppDriver(page, phone)),
 });
 
 export { expect };

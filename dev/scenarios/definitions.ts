@@ -109,6 +109,7 @@ export const SCENARIO_DEFINITIONS = {
     },
     'trial-expired': { ...FIRST_DAY, subscriptionState: 'trial_expired', pastDays: ESTABLISHED_DAYS.slice(17, 21) },
     'deadline-passed': { ...ESTABLISHED, goal: { ...ESTABLISHED.goal, daysLeft: -2 } },
+    'goal-missing': { ...ESTABLISHED, updateRecords: records => ({ ...records, goal: null }) },
     'longest-input': {
         ...ESTABLISHED,
         dailyOpenLimit: 20,

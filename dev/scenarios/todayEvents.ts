@@ -5,7 +5,8 @@ import { addReflection, completeReflection } from '../../src/domain/reflection';
 import { addEmergencyUnlock, addNormalUnlock, endActiveUnlock, expireElapsedUnlock } from '../../src/domain/unlock';
 
 const MAX_EVENT_INTERVAL_MS = 97 * MS_PER_MINUTE;
-const EMERGENCY_REASON = 'My sister sent the clinic’s address in a DM';
+
+export const EMERGENCY_REASON = 'My sister sent the clinic’s address in a DM';
 
 export const SAMPLE_ANSWERS: Answers = {
     answer1: 'Two pages of the methods chapter',

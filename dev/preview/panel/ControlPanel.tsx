@@ -64,6 +64,7 @@ export function ControlPanel({ controller }: { controller: PreviewController }):
                     />
                     {renderSetting('platform')}
                     {renderSetting('hasNotificationPermission')}
+                    {renderSetting('isStorageReadable')}
                     {renderSetting('isStorageWritable')}
                     {renderSetting('nativeFailure')}
                 </PanelSection>

@@ -54,7 +54,8 @@ export const SETTING_FIELDS: SettingFields = {
             ['request_permission', 'Prompt fails'],
         ],
     },
-    isStorageWritable: { label: 'Storage', options: buildBooleanOptions('Writable', 'Writes fail') },
+    isStorageReadable: { label: 'Storage reads', options: buildBooleanOptions('Succeed', 'Fail') },
+    isStorageWritable: { label: 'Storage writes', options: buildBooleanOptions('Succeed', 'Fail') },
     network: {
         label: 'Network',
         options: [

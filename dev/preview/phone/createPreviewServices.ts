@@ -48,10 +48,11 @@ function createTokenStore(phone: SimulatedPhone): TokenStore {
 }
 
 function createStorage({ state }: SimulatedPhone, storage: KeyValueStorage): KeyValueStorage {
+    const rejectRead = (): Promise<never> => Promise.reject(new Error('isStorageReadable is false'));
     const rejectWrite = (): Promise<never> => Promise.reject(new Error('isStorageWritable is false'));
     return {
-        getMany: keys => storage.getMany(keys),
-        getAllKeys: () => storage.getAllKeys(),
+        getMany: keys => (state.isStorageReadable ? storage.getMany(keys) : rejectRead()),
+        getAllKeys: () => (state.isStorageReadable ? storage.getAllKeys() : rejectRead()),
         setMany: entries => (state.isStorageWritable ? storage.setMany(entries) : rejectWrite()),
         clear: () => (state.isStorageWritable ? storage.clear() : rejectWrite()),
     };

@@ -29,6 +29,7 @@ export interface PhoneSettings {
     hasNotificationPermission: boolean;
     pickerResult: keyof typeof PICKER_RESULTS;
     nativeFailure: keyof typeof NATIVE_FAILURES;
+    isStorageReadable: boolean;
     isStorageWritable: boolean;
     network: NetworkState;
     subscriptionState: SubscriptionState;
@@ -59,6 +60,7 @@ export function readSettings(state: PhoneState, now: Date): PhoneSettings {
         hasNotificationPermission: state.hasNotificationPermission,
         pickerResult: findPresetName(PICKER_RESULTS, shieldState.pickerResult),
         nativeFailure: findPresetName(NATIVE_FAILURES, shieldState.errorCodes),
+        isStorageReadable: state.isStorageReadable,
         isStorageWritable: state.isStorageWritable,
         network: state.network,
         subscriptionState: getSubscriptionState(billingState, now),
@@ -83,6 +85,7 @@ export function writeSettings(state: PhoneState, settings: PhoneSettings, now: D
         Object.assign(billingState, buildPurchaseState(settings.subscriptionState, now));
     }
     state.hasNotificationPermission = settings.hasNotificationPermission;
+    state.isStorageReadable = settings.isStorageReadable;
     state.isStorageWritable = settings.isStorageWritable;
     state.network = settings.network;
     state.heldBillingMethod = settings.heldBillingMethod;

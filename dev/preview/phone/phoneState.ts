@@ -28,6 +28,7 @@ export interface PhoneState {
     billingState: FakeBillingState;
     heldBillingMethod: keyof Billing | null;
     hasNotificationPermission: boolean;
+    isStorageReadable: boolean;
     isStorageWritable: boolean;
     network: NetworkState;
     tokens: SessionTokens | null;
@@ -45,6 +46,7 @@ async function seedPhoneState(storage: KeyValueStorage, query: URLSearchParams):
         billingState,
         heldBillingMethod: null,
         hasNotificationPermission: true,
+        isStorageReadable: true,
         isStorageWritable: true,
         network: 'online',
         tokens: null,
