@@ -8,6 +8,16 @@
     outline: none;
 }
 
+/* On a phone, a multiline field grows with its text. */
+[data-layout] textarea {
+    field-sizing: content;
+}
+
+/* Yoga measures a text against its parent's width, so that it wraps even in a row. CSS flexbox does not. */
+:where([data-layout] [dir='auto']) {
+    max-width: 100%;
+}
+
 /*
  * An iframe has no env(safe-area-inset-*). react-native-safe-area-context reads those values from the padding of a
  * hidden element, so the frame's insets are set there.
