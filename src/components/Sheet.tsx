@@ -1,7 +1,8 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
 import { Animated, Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand/react';
 import { useTheme } from '../context/ThemeProvider';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { useAppNavigation } from '../hooks/useAppNavigation';
@@ -13,6 +14,9 @@ const ENTRANCE_OFFSET = 160;
 const DISMISS_DISTANCE = 70;
 const BACK_SWIPE_AREA = { left: 0, width: SCREEN_MARGIN };
 
+// iOS presents one modal at a time, and keeps its content mounted until the dismissal has ended.
+const useMountedSheetId = create<string | null>(() => null);
+
 export interface SheetControlProps {
     isVisible: boolean;
     onClose(): void;
@@ -23,12 +27,16 @@ interface SheetProps extends SheetControlProps, PropsWithChildren {
     subtitle?: string;
 }
 
-function SheetPanel({ title, subtitle, onClose, children }: SheetProps): ReactNode {
+function SheetPanel({ sheetId, title, subtitle, onClose, children }: SheetProps & { sheetId: string }): ReactNode {
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
     const translateY = useAnimatedNumber(0, { initialValue: ENTRANCE_OFFSET });
 
     useEffect(() => Keyboard.dismiss(), []);
+    useEffect(() => {
+        useMountedSheetId.setState(sheetId);
+        return () => useMountedSheetId.setState(null);
+    }, [sheetId]);
 
     function finishDrag(distance: number): void {
         if (distance > DISMISS_DISTANCE) {
@@ -87,13 +95,15 @@ function SheetPanel({ title, subtitle, onClose, children }: SheetProps): ReactNo
 export function Sheet(props: SheetProps): ReactNode {
     const { isVisible, title, onClose } = props;
     const navigation = useAppNavigation();
+    const sheetId = useId();
+    const isOtherSheetMounted = useMountedSheetId(mountedId => mountedId !== null && mountedId !== sheetId);
 
     // A modal would stay above the screen that a tap on the shield opens.
     useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
     return (
         <Modal
-            visible={isVisible}
+            visible={isVisible && !isOtherSheetMounted}
             aria-label={title}
             animationType="fade"
             transparent
@@ -101,7 +111,7 @@ export function Sheet(props: SheetProps): ReactNode {
             navigationBarTranslucent
             onRequestClose={onClose}>
             <GestureHandlerRootView>
-                <SheetPanel {...props} />
+                <SheetPanel {...props} sheetId={sheetId} />
             </GestureHandlerRootView>
         </Modal>
     );

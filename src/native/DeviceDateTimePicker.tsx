@@ -5,6 +5,7 @@ import { Button } from '../components/Button';
 import { Sheet } from '../components/Sheet';
 import { useTheme } from '../context/ThemeProvider';
 import type { DateTimePickerProps } from '../services/Services';
+import { logFailure } from '../store/logFailure';
 
 function AndroidPicker({ isVisible, mode, value, minimumDate, onConfirm, onCancel }: DateTimePickerProps): ReactNode {
     // The library's component reopens the dialog whenever a callback changes, which discards the user's selection.
@@ -15,13 +16,19 @@ function AndroidPicker({ isVisible, mode, value, minimumDate, onConfirm, onCance
             minimumDate,
             onValueChange: (_event, date) => onConfirm(date),
             onDismiss: onCancel,
+            onError: onCancel,
         }),
     );
     useEffect(() => {
-        if (isVisible) {
-            openDialog();
+        if (!isVisible) {
+            return undefined;
         }
-    }, [isVisible]);
+        openDialog();
+        // The dialog belongs to the activity, so it would stay above the screen that a tap on the shield opens.
+        return () => {
+            DateTimePickerAndroid.dismiss(mode).catch(logFailure);
+        };
+    }, [isVisible, mode]);
     return null;
 }
 

@@ -1,7 +1,7 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
+import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useAppState, useAppStore } from '../context/StoreProvider';
-import { selectActiveUnlock } from '../store/selectors';
+import { selectActiveUnlock, selectTodayStat } from '../store/selectors';
 import type { RouteParameters } from '../types/routes';
 import { getGateRoute } from './getInitialRoutes';
 
@@ -13,9 +13,14 @@ function showAboveHome(navigation: RootNavigation, name: keyof RouteParameters):
     navigation.reset({ index: 1, routes: [{ name: 'Home', key: homeKey }, { name }] });
 }
 
-function isGateOpen(navigation: RootNavigation): boolean {
+/** An open gate keeps what the user has typed. A used Emergency has no field, so it closes. */
+function showGate(navigation: RootNavigation, gateRoute: keyof RouteParameters, emergencyUsed: boolean): void {
     const routeName = navigation.getCurrentRoute()?.name;
-    return routeName === 'Reflection' || routeName === 'Emergency';
+    if (routeName === 'Emergency' && emergencyUsed) {
+        navigation.dispatch(StackActions.popTo(gateRoute));
+    } else if (routeName !== 'Reflection' && routeName !== 'Emergency') {
+        showAboveHome(navigation, gateRoute);
+    }
 }
 
 /** Navigates when the shield is tapped and when an unlock starts. */
@@ -31,9 +36,8 @@ export function GateRedirect({ navigation }: { navigation: RootNavigation }): Re
         }
         store.setState({ hasReflectionRequest: false });
         const gateRoute = getGateRoute(store.getState());
-        // An open gate keeps what the user has typed.
-        if (gateRoute !== null && !isGateOpen(navigation)) {
-            showAboveHome(navigation, gateRoute);
+        if (gateRoute !== null) {
+            showGate(navigation, gateRoute, selectTodayStat(store.getState()).emergencyUsed);
         }
     }, [hasReflectionRequest, navigation, store]);
 

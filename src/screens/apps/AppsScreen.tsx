@@ -27,6 +27,7 @@ export function AppsScreen(): ReactNode {
     const { errorMessage, runAction } = useActionRunner();
     const hasPermission = useAppState(state => state.permissionStatus === 'granted');
     const savedSelection = useAppState(selectSavedSelection);
+    const storedTokens = useAppState(state => state.records.blockConfig.appTokens);
     const [pickedSelection, setPickedSelection] = useState<AppSelection | null>(null);
     const selection = pickedSelection ?? savedSelection;
     const hasApps = selection !== null && !isSelectionEmpty(selection);
@@ -49,7 +50,7 @@ export function AppsScreen(): ReactNode {
     return (
         <EditorScreen
             setupStepNumber={2}
-            hasUnsavedChanges={selection?.appTokens !== savedSelection?.appTokens}
+            hasUnsavedChanges={pickedSelection !== null && pickedSelection.appTokens !== storedTokens}
             errorMessage={errorMessage}
             saveLabel={hasApps && hasPermission ? 'Save and block' : 'Continue without blocking'}
             isSaveSecondary={hasPermission && !hasApps}

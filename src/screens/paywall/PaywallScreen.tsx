@@ -47,7 +47,7 @@ function LoadingPanel(): ReactNode {
 
 export function PaywallScreen(): ReactNode {
     const { status, plans, loadPlans } = usePlans();
-    const { notice, startPurchase, startRestore, leavePaywall } = usePurchaseFlow();
+    const { notice, startPurchase, startRestore, clearNotice, leavePaywall } = usePurchaseFlow();
     const { errorMessage, runAction } = useActionRunner();
     const [selectedProductId, setSelectedProductId] = useState(PRODUCT_IDS.year);
     const selectedPlan = plans.find(plan => plan.productId === selectedProductId) ?? plans[0];
@@ -55,6 +55,11 @@ export function PaywallScreen(): ReactNode {
     const openUrl = (url: string): Promise<void> => runAction(() => Linking.openURL(url));
 
     useAnnouncement(visibleNotice?.title ?? null);
+
+    function reloadPlans(): Promise<void> {
+        clearNotice();
+        return loadPlans();
+    }
 
     return (
         <Screen hasLandscape headerEnd={<PillButton label="Not now" onPress={leavePaywall} />}>
@@ -66,7 +71,7 @@ export function PaywallScreen(): ReactNode {
                     <PlanOptions plans={plans} selectedPlan={selectedPlan} onSelect={setSelectedProductId} />
                 )}
                 {visibleNotice && <Banner {...visibleNotice} />}
-                {status === 'failed' && <Button label="Try again" onPress={loadPlans} />}
+                {status === 'failed' && <Button label="Try again" onPress={reloadPlans} />}
                 {selectedPlan && (
                     <PurchaseButton plan={selectedPlan} onPress={() => startPurchase(selectedPlan.productId)} />
                 )}

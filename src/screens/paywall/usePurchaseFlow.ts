@@ -46,6 +46,7 @@ interface PurchaseFlow {
     notice: BannerProps | null;
     startPurchase(productId: string): Promise<void>;
     startRestore(): Promise<void>;
+    clearNotice(): void;
     leavePaywall(): Promise<void>;
 }
 
@@ -80,13 +81,16 @@ export function usePurchaseFlow(): PurchaseFlow {
         );
     }
 
-    function startRestore(): Promise<void> {
+    async function startRestore(): Promise<void> {
+        if (notice === NOTICES.restoring) {
+            return;
+        }
         setNotice(NOTICES.restoring);
-        return restorePurchases(store).then(
+        await restorePurchases(store).then(
             isRestored => setNotice(isRestored ? null : NOTICES.nothingToRestore),
             showError,
         );
     }
 
-    return { notice, startPurchase, startRestore, leavePaywall };
+    return { notice, startPurchase, startRestore, clearNotice: () => setNotice(null), leavePaywall };
 }

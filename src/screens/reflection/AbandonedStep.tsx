@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,7 +11,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layoutStyles } from '../../theme/layout';
 
 export function AbandonedStep({ onRestart }: { onRestart(): void }): ReactNode {
-    useAnnouncement('This reflection has timed out.');
+    // An emergency unlock also abandons the reflection, while this screen is below Emergency.
+    useAnnouncement(useIsFocused() ? 'This reflection has timed out.' : null);
     return (
         <GateScreen footer={<Button label="Start again" onPress={onRestart} />}>
             <View style={layoutStyles.centered}>
