@@ -1,6 +1,7 @@
 """Read by `gunicorn` when it starts in this directory. GUNICORN_CMD_ARGS overrides any of these settings."""
 
 import gevent
+from gevent.lock import Semaphore
 
 wsgi_app = "config.wsgi:application"
 bind = "127.0.0.1:8000"
@@ -18,6 +19,8 @@ graceful_timeout = 10
 # The service manager controls the process through signals.
 control_socket_disable = True
 
+_admission_lock = Semaphore()
+
 
 def post_worker_init(worker: object) -> None:
     # Django must be imported after the worker has applied gevent's patches.
@@ -33,6 +36,7 @@ def post_worker_init(worker: object) -> None:
 
 
 def pre_request(worker: object, request: object) -> None:
-    # gevent serves every ready socket before it polls again, so in a burst no model call would be sent until the last
-    # request had been parsed. Yielding puts each new request in a queue that alternates with the I/O in progress.
-    gevent.sleep(0)
+    # gevent runs every ready request before it polls again, so in a burst no model call would be sent until the last
+    # request had been validated. Starting one request per idle loop iteration gives those in progress priority.
+    with _admission_lock:
+        gevent.idle()
