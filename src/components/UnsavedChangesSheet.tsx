@@ -30,7 +30,7 @@ export function UnsavedChangesSheet({
 
     return (
         <Sheet isVisible={blockedAction !== null} title={title} onClose={closeSheet}>
-            <AppText color="textSecondary">If you leave now, they won’t be saved.</AppText>
+            <AppText color="textSecondary">What you entered hasn’t been saved.</AppText>
             <Button label="Keep editing" onPress={closeSheet} />
             <Button label="Discard" variant="secondary" onPress={discardChanges} />
         </Sheet>

@@ -1,14 +1,19 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-function subscribeToKeyboard(listener: () => void): () => void {
-    const subscriptions = [
-        Keyboard.addListener('keyboardDidShow', listener),
-        Keyboard.addListener('keyboardDidHide', listener),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-}
-
 export function useIsKeyboardVisible(): boolean {
-    return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+    const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
+
+    useEffect(() => {
+        // iOS reports a change before its animation, and Android only after it.
+        const subscriptions = [
+            Keyboard.addListener('keyboardWillShow', () => setIsVisible(true)),
+            Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
+            Keyboard.addListener('keyboardWillHide', () => setIsVisible(false)),
+            Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
+        ];
+        return () => subscriptions.forEach(subscription => subscription.remove());
+    }, []);
+
+    return isVisible;
 }

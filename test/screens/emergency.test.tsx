@@ -121,6 +121,13 @@ describe('reason', () => {
         expect(screen.getByLabelText(REASON_LABEL)).toHaveProp('value', reason);
     });
 
+    test('asks before Back discards a typed reason', async () => {
+        await renderEmergency();
+        await typeText(REASON_LABEL, EMERGENCY_REASON);
+        await pressButton('Back');
+        expectText('Discard your reason?');
+    });
+
     test.each(['Call a cab', '病院に電話をかけたい'])('accepts the 10 characters of "%s"', async reason => {
         await renderEmergency();
         await submitEmergency(reason);

@@ -15,6 +15,7 @@ import { Row } from '../../components/Row';
 import { RowPanel } from '../../components/RowPanel';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
+import { UnsavedChangesSheet } from '../../components/UnsavedChangesSheet';
 import { useAppState } from '../../context/StoreProvider';
 import { formatClockTime } from '../../domain/formatting';
 import { EMERGENCY_UNLOCK_MINUTES } from '../../domain/unlock';
@@ -118,6 +119,7 @@ export function EmergencyScreen(): ReactNode {
                             wasSubmitted={wasSubmitted}
                         />
                     </View>
+                    <UnsavedChangesSheet title="Discard your reason?" hasUnsavedChanges={reason.trim() !== ''} />
                 </>
             )}
         </Screen>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { Row, type RowProps } from '../../components/Row';
 import { useTheme } from '../../context/ThemeProvider';
 
@@ -19,19 +19,26 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
         setPendingValue(undefined);
     }
 
+    // A native switch ignores `hitSlop`, so the whole row is its touch target.
     return (
-        <Row
-            {...rowProps}
-            accessory={
-                <Switch
-                    accessibilityLabel={rowProps.title}
-                    value={pendingValue ?? isOn}
-                    onValueChange={changeValue}
-                    hitSlop={12}
-                    thumbColor={colors.controlThumb}
-                    trackColor={{ false: colors.controlOutline, true: colors.primary }}
-                />
-            }
-        />
+        <Pressable accessible={false} focusable={false} onPress={() => changeValue(!isOn)}>
+            <Row
+                {...rowProps}
+                accessory={
+                    <Switch
+                        accessibilityLabel={rowProps.title}
+                        value={pendingValue ?? isOn}
+                        onValueChange={changeValue}
+                        style={styles.switch}
+                        thumbColor={colors.controlThumb}
+                        trackColor={{ false: colors.controlOutline, true: colors.primary }}
+                    />
+                }
+            />
+        </Pressable>
     );
 }
+
+const styles = StyleSheet.create({
+    switch: { alignSelf: 'center' },
+});
