@@ -52,6 +52,12 @@ export const UNLOCK_STATES: ScreenState[] = [
         expectedText: 'Say what’s urgent in at least 10 characters.',
     },
     {
+        name: 'emergency-discard',
+        scenario: 'limit-reached',
+        steps: [tapButton('Emergency access'), fillField('What’s urgent?', EMERGENCY_REASON), tapButton('Back')],
+        expectedText: 'Discard your reason?',
+    },
+    {
         name: 'emergency-failed',
         scenario: 'limit-reached',
         steps: [
