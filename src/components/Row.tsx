@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { GAP, layoutStyles } from '../theme/layout';
@@ -7,7 +7,8 @@ import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
 
 export interface RowProps {
-    icon: LucideIcon;
+    /** An element replaces the badge. */
+    icon: LucideIcon | ReactElement;
     tone?: Tone;
     title: string;
     detail?: string;
@@ -19,7 +20,7 @@ export interface RowProps {
 export function Row({ icon, tone, title, detail, value, accessory }: RowProps): ReactNode {
     return (
         <View style={styles.row}>
-            <IconBadge icon={icon} tone={tone} />
+            {'props' in icon ? icon : <IconBadge icon={icon} tone={tone} />}
             <View style={[layoutStyles.fill, layoutStyles.spread, styles.texts]}>
                 <View style={layoutStyles.shrink}>
                     <AppText variant="label" color={tone === 'danger' ? 'danger' : 'textPrimary'}>

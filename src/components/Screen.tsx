@@ -9,7 +9,7 @@ import { LandscapeBackdrop } from './LandscapeBackdrop';
 import { ScreenScrollView, type ScrollEdges } from './ScreenScrollView';
 
 // A taller footer, as with large text on a small phone, would leave too little room. It scrolls with the content.
-const MAX_PINNED_FOOTER_RATIO = 0.4;
+const MAX_PINNED_FOOTER_RATIO = 0.42;
 
 interface ScreenProps extends PropsWithChildren {
     headerStart?: ReactNode;
@@ -108,7 +108,6 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'space-between',
     },
-    landscape: { marginTop: -HEADER_HEIGHT - 28, marginHorizontal: -SCREEN_MARGIN },
     footerContent: { marginTop: 'auto', gap: GAP },
     pinnedFooter: { paddingTop: GAP, borderTopWidth: 1 },
 });

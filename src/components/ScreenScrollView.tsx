@@ -12,7 +12,7 @@ export interface ScrollEdges {
 
 interface ScreenScrollViewProps extends PropsWithChildren {
     contentStyle: StyleProp<ViewStyle>;
-    onEdgesChange(edges: ScrollEdges): void;
+    onEdgesChange?(edges: ScrollEdges): void;
 }
 
 /** Scrolls to the view given through `KeepVisibleContext`, also when the keyboard opens or the content grows. */
@@ -37,7 +37,10 @@ export function ScreenScrollView({ contentStyle, onEdgesChange, children }: Scre
 
     function updateMetrics(changes: Partial<typeof metrics.current>): void {
         const { offset, viewportHeight, contentHeight } = Object.assign(metrics.current, changes);
-        onEdgesChange({ hasContentAbove: offset > 1, hasContentBelow: offset + viewportHeight < contentHeight - GAP });
+        onEdgesChange?.({
+            hasContentAbove: offset > 1,
+            hasContentBelow: offset + viewportHeight < contentHeight - GAP,
+        });
     }
 
     function handleResize(changes: Partial<typeof metrics.current>): void {

@@ -1,5 +1,5 @@
 import { useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
-import { Animated, Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand/react';
@@ -8,7 +8,7 @@ import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { DURATIONS_MS, GAP, MAX_CONTENT_WIDTH, RADII, SCREEN_MARGIN } from '../theme/layout';
 import { AppText } from './AppText';
-import { KeepVisibleContext } from './ScreenScrollView';
+import { ScreenScrollView } from './ScreenScrollView';
 
 const ENTRANCE_OFFSET = 160;
 const DISMISS_DISTANCE = 70;
@@ -78,13 +78,9 @@ function SheetPanel({ sheetId, title, subtitle, onClose, children }: SheetProps 
                             {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}
                         </View>
                     </GestureDetector>
-                    <ScrollView
-                        alwaysBounceVertical={false}
-                        keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, GAP) }]}>
-                        {/* The screen behind the sheet must not scroll for the sheet's content. */}
-                        <KeepVisibleContext value={null}>{children}</KeepVisibleContext>
-                    </ScrollView>
+                    <ScreenScrollView contentStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, GAP) }]}>
+                        {children}
+                    </ScreenScrollView>
                 </Animated.View>
             </View>
         </GestureDetector>

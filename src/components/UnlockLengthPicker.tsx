@@ -53,6 +53,6 @@ export function UnlockLengthPicker({ value, onChange }: UnlockLengthPickerProps)
 
 const styles = StyleSheet.create({
     options: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-    option: { flexGrow: 1, minWidth: 44, alignItems: 'center', padding: 8, borderRadius: RADII.control },
+    option: { flexGrow: 1, minWidth: 44, alignItems: 'center', paddingVertical: 8, borderRadius: RADII.control },
     number: { fontSize: 18 },
 });

@@ -50,7 +50,9 @@ export interface TemplateInput {
     templateUseCount: number;
 }
 
-function buildGoalSentence(title: string, daysLeft: number): string {
+function buildGoalSentence(goalTitle: string, daysLeft: number): string {
+    // Without quotation marks, the title's own punctuation would end the sentence.
+    const title = /[.!?。！？]$/.test(goalTitle) ? `“${goalTitle}”` : goalTitle;
     if (daysLeft < 0) {
         return `The date for ${title} has passed, but the goal is still yours.`;
     }

@@ -49,11 +49,15 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 export const MAX_FONT_SCALE = 2;
 
-/** Styles that are large already grow less with the system text size, so that a word still fits on a line. */
+/** Styles that are large already, or that share a row with a control, grow less with the system text size. */
 export const REDUCED_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
     display: 1.3,
     title: 1.6,
+    prose: 1.5,
+    quote: 1.6,
     largeMetric: 1.1,
     metric: 1.6,
+    label: 1.6,
+    smallLabel: 1.4,
     axis: 1.3,
 };

@@ -111,3 +111,7 @@ test.each([
 ])('quotes the answer %j as %s', (answer1, expectedQuote) => {
     expect(buildText({ answer1 })).toContain(expectedQuote);
 });
+
+test('quotes a title that ends with sentence punctuation', () => {
+    expect(buildText({ goal: buildGoal({ title: 'Run a marathon!' }) })).toContain('for “Run a marathon!” is');
+});

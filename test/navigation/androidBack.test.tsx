@@ -1,5 +1,5 @@
 import { pressAndroidBack, tapShield } from '../support/deviceEvents';
-import { confirmOpen, renderResult, submitEmergency } from '../support/gateFlow';
+import { finishFadeIn, confirmOpen, renderResult, submitEmergency, pressChoice } from '../support/gateFlow';
 import { expectScreen, querySheet } from '../support/queries';
 import { renderApp, renderSeededApp } from '../support/renderApp';
 import { createSetupServices } from '../support/setupFlow';
@@ -31,6 +31,7 @@ test.each([
 ])('closes %s and stays on %s', async (_sheetName, expectedScreen, overrides, buttonNames) => {
     await renderSeededApp(overrides);
     for (const name of buttonNames) {
+        await finishFadeIn();
         await pressButton(name);
     }
     expect(querySheet()).toBeOnTheScreen();
@@ -42,7 +43,7 @@ test.each([
 describe('never re-enters', () => {
     test('the gate after a resist', async () => {
         await renderResult();
-        await pressButton('Get back');
+        await pressChoice('Get back');
         await pressAndroidBack();
         expectScreen('Home');
     });

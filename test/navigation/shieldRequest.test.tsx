@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildReflection } from '../support/builders';
 import { advanceMinutes, enterForeground, tapShield } from '../support/deviceEvents';
-import { confirmOpen, FIRST_QUESTION, REASON_LABEL, renderQuestions, renderResult } from '../support/gateFlow';
+import {
+    confirmOpen,
+    FIRST_QUESTION,
+    REASON_LABEL,
+    renderQuestions,
+    renderResult,
+    pressChoice,
+} from '../support/gateFlow';
 import { expectScreen, expectText, querySheet } from '../support/queries';
 import { renderSeededApp } from '../support/renderApp';
 import { pressButton, typeText } from '../support/userActions';
@@ -60,7 +67,7 @@ describe('on foreground', () => {
 
     test('opens empty questions after a resist', async () => {
         const services = await renderResult();
-        await pressButton('Get back');
+        await pressChoice('Get back');
         await tapShield(services);
         expect(screen.getByLabelText(FIRST_QUESTION)).toHaveDisplayValue('');
     });

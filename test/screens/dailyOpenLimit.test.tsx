@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { advanceMinutes, enterForeground, tapShield } from '../support/deviceEvents';
-import { confirmOpen, renderQuestions, renderResult, submitQuestions } from '../support/gateFlow';
+import { confirmOpen, renderQuestions, renderResult, submitQuestions, pressChoice } from '../support/gateFlow';
 import { expectDisabledButton, expectNoText, expectScreen, expectText, getButton } from '../support/queries';
 import { renderSeededApp, restartApp } from '../support/renderApp';
 import { doublePressButton, pressButton, selectRadio } from '../support/userActions';
@@ -38,7 +38,7 @@ describe('remaining count', () => {
         [2, 'No opens left after this'],
     ])('appears in the length picker after %i opens', async (opens, expectedText) => {
         await renderResult({ dayStats: [{ opens }] });
-        await pressButton('Open anyway');
+        await pressChoice('Open anyway');
         expectText(expectedText);
     });
 });
@@ -46,27 +46,27 @@ describe('remaining count', () => {
 describe('length picker', () => {
     test('offers 5, 10, 15, 30 and 60 minutes', async () => {
         await renderResult();
-        await pressButton('Open anyway');
+        await pressChoice('Open anyway');
         const labels = screen.getAllByRole('radio').map(radio => radio.props.accessibilityLabel);
         expect(labels).toEqual(['5 minutes', '10 minutes', '15 minutes', '30 minutes', '60 minutes']);
     });
 
     test('preselects defaultUnlockMinutes', async () => {
         await renderResult({ blockConfig: { defaultUnlockMinutes: 30 } });
-        await pressButton('Open anyway');
+        await pressChoice('Open anyway');
         expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('30 minutes');
     });
 
     test('shows the re-lock time of the selected length', async () => {
         await renderResult();
-        await pressButton('Open anyway');
+        await pressChoice('Open anyway');
         await selectRadio('60 minutes');
         expectText('Locks again at 1:00 PM');
     });
 
     test('lifts the shield for the selected length', async () => {
         const { shield } = await renderResult();
-        await pressButton('Open anyway');
+        await pressChoice('Open anyway');
         await selectRadio('5 minutes');
         await pressButton('Unlock for 5 minutes');
         expect(shield.state.unlockEndsAtMs).toBe(Date.parse('2027-01-09T12:05'));
@@ -74,7 +74,7 @@ describe('length picker', () => {
 
     test('says what keeps the streak on a day without a resist', async () => {
         await renderResult({ dayStats: [{ date: '2027-01-08', resists: 1 }] });
-        await pressButton('Open anyway');
+        await pressChoice('Open anyway');
         expectText(/once before midnight to keep your 1-day streak/);
     });
 });
@@ -89,14 +89,14 @@ describe('counting an open', () => {
 
     test('counts nothing when the picker is cancelled', async () => {
         await renderResult();
-        await pressButton('Open anyway');
+        await pressChoice('Open anyway');
         await pressButton('Cancel');
         expectText('3 opens left');
     });
 
     test('counts a double tap once', async () => {
         await renderResult();
-        await pressButton('Open anyway');
+        await pressChoice('Open anyway');
         await doublePressButton('Unlock for 10 minutes');
         expectText('2 opens left');
     });
@@ -168,13 +168,13 @@ describe('at zero remaining opens', () => {
 
     test('a tap on "Open anyway" opens no picker', async () => {
         await renderResult(LIMIT_REACHED);
-        await pressButton('Open anyway');
+        await pressChoice('Open anyway');
         expectNoText('For how long?');
     });
 
     test('"Get back" still records a resist', async () => {
         await renderResult(LIMIT_REACHED);
-        await pressButton('Get back');
+        await pressChoice('Get back');
         expectText('0.3 h today');
     });
 

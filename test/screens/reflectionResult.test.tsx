@@ -3,7 +3,15 @@ import { AccessibilityInfo, Linking } from 'react-native';
 import { replyWithError } from '../fakes/FakeNetwork';
 import { ANSWERS, buildReflection, TODAY } from '../support/builders';
 import { advanceMinutes, advanceMs, enterForeground, tapShield } from '../support/deviceEvents';
-import { FIRST_QUESTION, renderQuestions, renderResult, SECOND_QUESTION, submitQuestions } from '../support/gateFlow';
+import {
+    FIRST_QUESTION,
+    renderQuestions,
+    renderResult,
+    SECOND_QUESTION,
+    submitQuestions,
+    finishFadeIn,
+    pressChoice,
+} from '../support/gateFlow';
 import { expectDisabledButton, expectNoText, expectScreen, expectText, querySheet } from '../support/queries';
 import { restartApp } from '../support/renderApp';
 import { doublePressButton, pressButton } from '../support/userActions';
@@ -12,6 +20,13 @@ const AI_REFLECTION = { reflections: [{ source: 'ai' }] };
 const TIMEOUT_TITLE = 'This reflection has timed out.';
 
 describe('result', () => {
+    test('ignores a tap on "Get back" before the text has faded in', async () => {
+        await renderQuestions();
+        await submitQuestions();
+        await pressButton('Get back');
+        expectScreen('Result');
+    });
+
     test('shows the effort level beside an AI reflection', async () => {
         await renderResult({ ...AI_REFLECTION, efforts: [{ date: TODAY, level: 4 }] });
         expectText('Effort 4 of 5');
@@ -40,30 +55,31 @@ describe('result', () => {
 describe('Get back', () => {
     test('leads to Home, which confirms the time reclaimed', async () => {
         await renderResult();
-        await pressButton('Get back');
+        await pressChoice('Get back');
         expectScreen('Home');
         expectText('15 minutes reclaimed');
     });
 
     test('the confirmation is gone after 10 s', async () => {
         const services = await renderResult();
-        await pressButton('Get back');
+        await pressChoice('Get back');
         await advanceMs(services, 10_000);
         expectNoText('15 minutes reclaimed');
     });
 
     test('a second resist is confirmed too', async () => {
         const services = await renderResult();
-        await pressButton('Get back');
+        await pressChoice('Get back');
         await advanceMs(services, 10_000);
         await tapShield(services);
         await submitQuestions();
-        await pressButton('Get back');
+        await pressChoice('Get back');
         expectText('15 minutes reclaimed');
     });
 
     test('counts a double tap once', async () => {
         await renderResult();
+        await finishFadeIn();
         await doublePressButton('Get back');
         expectText('0.3 h today');
     });
@@ -71,7 +87,7 @@ describe('Get back', () => {
     test('shows a failed save on the result', async () => {
         const { storage } = await renderResult();
         storage.failNextWrite();
-        await pressButton('Get back');
+        await pressChoice('Get back');
         expectScreen('Result');
         expectText('Not saved');
     });
@@ -79,8 +95,8 @@ describe('Get back', () => {
     test('counts one resist for a retry after a failed save', async () => {
         const { storage } = await renderResult();
         storage.failNextWrite();
-        await pressButton('Get back');
-        await pressButton('Get back');
+        await pressChoice('Get back');
+        await pressChoice('Get back');
         expectText('0.3 h today');
     });
 });
@@ -99,7 +115,7 @@ describe('abandonment', () => {
 
     test('closes an open length picker', async () => {
         const services = await renderResult();
-        await pressButton('Open anyway');
+        await pressChoice('Open anyway');
         await advanceMinutes(services, 10);
         expect(querySheet()).not.toBeOnTheScreen();
     });
@@ -122,6 +138,13 @@ describe('abandonment', () => {
         await pressButton('Start again');
         await pressButton('Show my reflection');
         expectScreen('Result');
+    });
+
+    test('a shield tap hours later opens empty questions', async () => {
+        const services = await renderResult();
+        services.clock.advanceMinutes(120);
+        await tapShield(services);
+        expect(screen.getByLabelText(FIRST_QUESTION)).toHaveDisplayValue('');
     });
 
     test('applies while the app is closed', async () => {

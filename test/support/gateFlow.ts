@@ -1,5 +1,7 @@
+import { DURATIONS_MS } from '../../src/theme/layout';
 import { ANSWERS, buildRecords, EMERGENCY_REASON, NOW, type RecordOverrides } from './builders';
 import { createSeededServices } from './createFakeServices';
+import { dispatchEvent } from './nativeCallQueue';
 import { renderApp, renderSeededApp } from './renderApp';
 import { pressButton, typeText } from './userActions';
 
@@ -13,9 +15,19 @@ export async function submitQuestions({ answer1, answer2 } = ANSWERS): Promise<v
     await pressButton('Show my reflection');
 }
 
+/** The two choices accept a tap only after the text has faded in. */
+export async function pressChoice(name: 'Get back' | 'Open anyway'): Promise<void> {
+    await finishFadeIn();
+    await pressButton(name);
+}
+
+export function finishFadeIn(): Promise<void> {
+    return dispatchEvent(() => jest.advanceTimersByTime(DURATIONS_MS.long));
+}
+
 /** "Open anyway" with the preselected length. */
 export async function confirmOpen(): Promise<void> {
-    await pressButton('Open anyway');
+    await pressChoice('Open anyway');
     await pressButton(/^Unlock for/);
 }
 

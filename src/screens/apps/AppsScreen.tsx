@@ -31,6 +31,7 @@ export function AppsScreen(): ReactNode {
     const [pickedSelection, setPickedSelection] = useState<AppSelection | null>(null);
     const selection = pickedSelection ?? savedSelection;
     const hasApps = selection !== null && !isSelectionEmpty(selection);
+    const canBlock = hasApps && hasPermission;
 
     function openPicker(): Promise<void> {
         return runAction(async () =>
@@ -52,8 +53,8 @@ export function AppsScreen(): ReactNode {
             setupStepNumber={2}
             hasUnsavedChanges={pickedSelection !== null && pickedSelection.appTokens !== storedTokens}
             errorMessage={errorMessage}
-            saveLabel={hasApps && hasPermission ? 'Save and block' : 'Continue without blocking'}
-            isSaveSecondary={hasPermission && !hasApps}
+            saveLabel={canBlock ? 'Save and block' : 'Continue without blocking'}
+            isSaveSecondary={!canBlock}
             onSave={submitSelection}>
             <ScreenTitle
                 title={'Which apps pull\nyou away?'}
@@ -69,7 +70,7 @@ export function AppsScreen(): ReactNode {
                 />
             )}
             <Panel>
-                <SelectionSummary selection={hasApps ? selection : null} />
+                <SelectionSummary selection={hasApps ? selection : null} hasPermission={hasPermission} />
                 <Button
                     label={hasApps ? 'Change selection' : 'Choose apps'}
                     variant={hasApps ? 'secondary' : 'primary'}

@@ -10,36 +10,54 @@ import { AppText } from '../../components/AppText';
 import { IconBadge } from '../../components/IconBadge';
 import type { AppSelection } from '../../domain/entities';
 import { formatSelection } from '../../domain/formatting';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 
 const NARROW_WINDOW_WIDTH = 380;
 
-/** `selection` is null when nothing is selected. */
-export function SelectionSummary({ selection }: { selection: AppSelection | null }): ReactNode {
+interface SelectionSummaryProps {
+    /** Null when nothing is selected. */
+    selection: AppSelection | null;
+    hasPermission: boolean;
+}
+
+export function SelectionSummary({ selection, hasPermission }: SelectionSummaryProps): ReactNode {
+    const isWindowShort = useIsWindowShort();
+    const canBlock = selection !== null && hasPermission;
+    const caption = selection ? 'Each one will ask for a reflection first.' : 'One or two is a good start.';
     const badgeSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 36 : 46;
     return (
         <View style={styles.summary}>
-            <View style={styles.badges}>
-                <IconBadge icon={MessageCircle} size={badgeSize} />
-                <IconBadge icon={Play} size={badgeSize} />
-                <IconBadge
-                    icon={selection ? ShieldCheck : Shield}
-                    tone={selection ? 'primary' : 'neutral'}
-                    size={badgeSize * 1.65}
-                />
-                <IconBadge icon={Camera} size={badgeSize} />
-                <IconBadge icon={Gamepad2} size={badgeSize} />
-            </View>
+            {!isWindowShort && (
+                <View style={styles.badges}>
+                    <IconBadge icon={MessageCircle} size={badgeSize} />
+                    <IconBadge icon={Play} size={badgeSize} />
+                    <IconBadge
+                        icon={canBlock ? ShieldCheck : Shield}
+                        tone={canBlock ? 'primary' : 'neutral'}
+                        size={badgeSize * 1.65}
+                    />
+                    <IconBadge icon={Camera} size={badgeSize} />
+                    <IconBadge icon={Gamepad2} size={badgeSize} />
+                </View>
+            )}
             <AppText variant="title" isCentered>
                 {selection ? formatSelection(selection) : 'No apps blocked yet'}
             </AppText>
             <AppText variant="caption" isCentered>
-                {selection ? 'Each one will ask for a reflection first.' : 'One or two is a good start.'}
+                {hasPermission ? caption : 'Blocking is off.'}
             </AppText>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    summary: { gap: 6, paddingTop: 22, paddingBottom: 16 },
-    badges: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 9, marginBottom: 18 },
+    summary: { gap: 6, paddingBottom: 16 },
+    badges: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 9,
+        marginTop: 22,
+        marginBottom: 18,
+    },
 });

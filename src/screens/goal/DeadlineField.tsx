@@ -75,5 +75,5 @@ export function DeadlineField({ value, onChange }: DeadlineFieldProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-    field: { gap: 8, marginTop: 6, marginBottom: 30 },
+    field: { gap: 8, marginTop: 12, marginBottom: 36 },
 });

@@ -8,7 +8,7 @@ import { useAppState } from '../../context/StoreProvider';
 import { formatReclaimedHours } from '../../domain/formatting';
 import { WINDOW_DAY_COUNT } from '../../domain/statistics';
 import { useStatistics } from '../../hooks/useStatistics';
-import { selectTodayStat } from '../../store/selectors';
+import { selectBlockingStatus, selectTodayStat } from '../../store/selectors';
 import { GAP } from '../../theme/layout';
 
 interface ProgressColumnProps extends ComponentProps<typeof Metric> {
@@ -27,8 +27,10 @@ function ProgressColumn({ label, detail, ...metricProps }: ProgressColumnProps):
 }
 
 export function ProgressPanel(): ReactNode {
-    const { currentStreak, bestDayCount, resistancePercent, totalReclaimedMinutes } = useStatistics();
+    const { currentStreak, bestDayCount, resistancePercent, totalReclaimedMinutes, hasCompletedReflection } =
+        useStatistics();
     const todayStat = useAppState(selectTodayStat);
+    const isBlocking = useAppState(selectBlockingStatus) === 'on';
     const streakDayCount = currentStreak?.dayCount ?? 0;
     return (
         <Panel>
@@ -53,6 +55,11 @@ export function ProgressPanel(): ReactNode {
                 />
             </View>
             {todayStat.opens > 0 && <StreakHint />}
+            {isBlocking && !hasCompletedReflection && (
+                <AppText variant="caption" color="primary">
+                    Your record starts when you open a blocked app.
+                </AppText>
+            )}
         </Panel>
     );
 }

@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -7,6 +7,7 @@ import { useTheme } from '../../context/ThemeProvider';
 import { RECLAIMED_MINUTES_PER_RESIST } from '../../domain/statistics';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { layoutStyles, RADII } from '../../theme/layout';
 
 const VISIBLE_DURATION_MS = 6000;
@@ -15,16 +16,12 @@ const MESSAGE = `${RECLAIMED_MINUTES_PER_RESIST} minutes reclaimed`;
 /** Confirms a resist for a few seconds, then renders `children` instead. */
 export function ResistConfirmation({ children }: PropsWithChildren): ReactNode {
     const { colors } = useTheme();
-    const [isVisible, setIsVisible] = useState(true);
+    const hasElapsed = useHasElapsed(VISIBLE_DURATION_MS);
     const scale = useAnimatedNumber(1, { initialValue: 0.8 });
 
     useAnnouncement(MESSAGE);
-    useEffect(() => {
-        const timer = setTimeout(() => setIsVisible(false), VISIBLE_DURATION_MS);
-        return () => clearTimeout(timer);
-    }, []);
 
-    if (!isVisible) {
+    if (hasElapsed) {
         return children;
     }
     return (

@@ -61,11 +61,6 @@ export function PermissionScreen({
                     <>
                         <ErrorBanner title="That didn’t work" message={errorMessage} />
                         {isGranted && <Banner tone="primary" icon={ShieldCheck} title="Screen-time access is on" />}
-                        {isRefused && (
-                            <PermissionBanner
-                                message={`${isOnboardingStep ? 'You can set your goal now. ' : ''}Blocking stays off until you allow it.`}
-                            />
-                        )}
                         {isGranted ? (
                             <Button label="Continue" onPress={() => runAction(leavePermissionScreen)} />
                         ) : (
@@ -94,6 +89,11 @@ export function PermissionScreen({
                     title="Let Tarn step in at the right moment."
                     subtitle="Your phone needs your permission before any app can pause another."
                 />
+                {isRefused && (
+                    <PermissionBanner
+                        message={`${isOnboardingStep ? 'You can set your goal now. ' : ''}Blocking stays off until you allow it.`}
+                    />
+                )}
                 <RowPanel>
                     <Row
                         icon={Shield}

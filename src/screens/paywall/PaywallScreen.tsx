@@ -63,7 +63,7 @@ export function PaywallScreen(): ReactNode {
 
     return (
         <Screen hasLandscape headerEnd={<PillButton label="Not now" onPress={leavePaywall} />}>
-            <OfferSummary hasTrial={selectedPlan?.isTrialEligible ?? false} />
+            {status !== 'loading' && <OfferSummary hasTrial={selectedPlan?.isTrialEligible ?? false} />}
             {/* Not a pinned footer: on a small phone that would offer the purchase before the plans are in view. */}
             <View style={styles.purchase}>
                 {status === 'loading' && <LoadingPanel />}

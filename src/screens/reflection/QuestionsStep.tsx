@@ -13,6 +13,7 @@ import { formatDaysLeft } from '../../domain/formatting';
 import { TEXT_RULES, validateText } from '../../domain/validation';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { submitReflection } from '../../store/reflectionActions';
 import { selectActiveUnlock } from '../../store/selectors';
 import { layoutStyles } from '../../theme/layout';
@@ -34,6 +35,7 @@ export function QuestionsStep({ goal, initialAnswers }: QuestionsStepProps): Rea
     const [wasSubmitted, setWasSubmitted] = useState(false);
     const firstInput = useRef<TextInput>(null);
     const secondInput = useRef<TextInput>(null);
+    const whyLineCount = useIsWindowShort() ? 3 : undefined;
     const answerFieldProps = { labelVariant: 'title', rule: TEXT_RULES.answer, wasSubmitted } as const;
 
     async function submitAnswers(): Promise<void> {
@@ -68,7 +70,9 @@ export function QuestionsStep({ goal, initialAnswers }: QuestionsStepProps): Rea
                     <AppText variant="overline" accessibilityRole="header">
                         {goal.title} · {formatDaysLeft(goal.deadline, today)}
                     </AppText>
-                    <AppText variant="quote">“{goal.why}”</AppText>
+                    <AppText variant="quote" numberOfLines={whyLineCount}>
+                        “{goal.why}”
+                    </AppText>
                 </View>
                 <FormField
                     {...answerFieldProps}

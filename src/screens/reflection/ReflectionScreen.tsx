@@ -1,19 +1,29 @@
 import { useState, type ReactNode } from 'react';
 import { useAppState } from '../../context/StoreProvider';
-import type { Answers } from '../../domain/entities';
+import { MS_PER_MINUTE } from '../../domain/dates';
+import type { Answers, Reflection } from '../../domain/entities';
 import { getPendingReflection } from '../../domain/reflection';
+import type { AppState } from '../../store/appStore';
 import { AbandonedStep } from './AbandonedStep';
 import { LoadingStep } from './LoadingStep';
 import { QuestionsStep } from './QuestionsStep';
 import { ResultStep } from './ResultStep';
 
 const EMPTY_ANSWERS: Answers = { answer1: '', answer2: '' };
+const STALE_REFLECTION_AGE_MS = 60 * MS_PER_MINUTE;
+
+/** A user who returns to this screen hours later is making a new attempt, and gets empty questions. */
+function selectRecentReflection({ records, now }: AppState, id: string): Reflection | undefined {
+    const reflection = records.reflectionsById[id];
+    const isStale = reflection && now.getTime() - Date.parse(reflection.createdAt) > STALE_REFLECTION_AGE_MS;
+    return isStale ? undefined : reflection;
+}
 
 export function ReflectionScreen(): ReactNode {
     const goal = useAppState(state => state.records.goal);
     const pendingId = useAppState(state => getPendingReflection(state.records)?.id);
     const loadingId = useAppState(state => state.loadingReflectionId);
-    const [initialAnswers, setInitialAnswers] = useState(EMPTY_ANSWERS);
+    const [keptAnswers, setKeptAnswers] = useState(EMPTY_ANSWERS);
 
     // The screen keeps showing its reflection after that has stopped being the pending one.
     const [shownId, setShownId] = useState(pendingId);
@@ -21,11 +31,11 @@ export function ReflectionScreen(): ReactNode {
         setShownId(pendingId);
     }
     const reflection = useAppState(state =>
-        shownId === undefined ? undefined : state.records.reflectionsById[shownId],
+        shownId === undefined ? undefined : selectRecentReflection(state, shownId),
     );
 
     function restartWithAnswers(answers: Answers): void {
-        setInitialAnswers(answers);
+        setKeptAnswers(answers);
         setShownId(undefined);
     }
 
@@ -33,7 +43,7 @@ export function ReflectionScreen(): ReactNode {
         throw new Error('The Reflection route requires a goal; records.goal is null');
     }
     if (reflection === undefined) {
-        return <QuestionsStep goal={goal} initialAnswers={initialAnswers} />;
+        return <QuestionsStep goal={goal} initialAnswers={shownId === undefined ? keptAnswers : EMPTY_ANSWERS} />;
     }
     if (reflection.outcome === 'abandoned') {
         return <AbandonedStep onRestart={() => restartWithAnswers(reflection)} />;

@@ -9,9 +9,11 @@ import { FONTS } from '../../theme/typography';
 interface ReflectionTextProps {
     text: string;
     goalTitle: string;
+    /** Uses the smaller body style, which keeps the links below the support message in view. */
+    isPlain: boolean;
 }
 
-export function ReflectionText({ text, goalTitle }: ReflectionTextProps): ReactNode {
+export function ReflectionText({ text, goalTitle, isPlain }: ReflectionTextProps): ReactNode {
     const textElement = useRef<Text>(null);
     const opacity = useAnimatedNumber(1, { initialValue: 0 });
     const { before, match, after } = splitAroundPhrase(text, goalTitle);
@@ -28,11 +30,15 @@ export function ReflectionText({ text, goalTitle }: ReflectionTextProps): ReactN
 
     return (
         <Animated.View style={{ opacity }}>
-            <AppText ref={textElement} variant="prose" testID="reflection-text">
+            <AppText ref={textElement} variant={isPlain ? 'body' : 'prose'} testID="reflection-text">
                 {before}
-                <AppText variant="prose" color="primary" style={styles.goalTitle}>
-                    {match}
-                </AppText>
+                {isPlain ? (
+                    match
+                ) : (
+                    <AppText variant="prose" color="primary" style={styles.goalTitle}>
+                        {match}
+                    </AppText>
+                )}
                 {after}
             </AppText>
         </Animated.View>

@@ -16,8 +16,10 @@ import { useAppState } from '../../context/StoreProvider';
 import { EFFORT_LEVELS, type Goal, type Reflection } from '../../domain/entities';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { recordResist } from '../../store/reflectionActions';
-import { selectOpenAllowance, selectTodayEffort } from '../../store/selectors';
+import { selectBlockingStatus, selectOpenAllowance, selectTodayEffort } from '../../store/selectors';
+import { ChoiceButtons } from './ChoiceButtons';
 import { ReflectionText } from './ReflectionText';
 import { ReportAction } from './ReportAction';
 import { SupportLinks } from './SupportLinks';
@@ -43,8 +45,24 @@ function ContextPills({ goal, reflection }: ResultStepProps): ReactNode {
     );
 }
 
-function OpenCostCaption(): ReactNode {
+/** What "Open anyway" costs, or the way to Emergency when no open remains. */
+function OpenFootnote(): ReactNode {
+    const navigation = useAppNavigation();
+    const blockingStatus = useAppState(selectBlockingStatus);
     const { remainingOpenCount } = useAppState(selectOpenAllowance);
+    if (blockingStatus !== 'on') {
+        return null;
+    }
+    if (remainingOpenCount === 0) {
+        return (
+            <Button
+                label="Emergency access"
+                variant="link"
+                icon={LifeBuoy}
+                onPress={() => navigation.navigate('Emergency')}
+            />
+        );
+    }
     return (
         <AppText variant="caption" isCentered>
             {remainingOpenCount === 1
@@ -60,6 +78,8 @@ export function ResultStep({ goal, reflection }: ResultStepProps): ReactNode {
     const { errorMessage, runAction } = useActionRunner();
     const [isPickerVisible, setIsPickerVisible] = useState(false);
     const isSupportMessage = reflection.source === 'support';
+    const banner = restriction && <Banner {...restriction} />;
+    const isBannerAboveText = useIsWindowShort() && restriction !== null;
     const closePicker = (): void => setIsPickerVisible(false);
 
     function chooseResist(): Promise<void> {
@@ -72,38 +92,26 @@ export function ResultStep({ goal, reflection }: ResultStepProps): ReactNode {
     return (
         <>
             <GateScreen
-                hasLandscape={!isSupportMessage}
+                hasLandscape={!isSupportMessage && !isBannerAboveText}
                 footer={
                     <>
                         <ErrorBanner title="Not saved" message={errorMessage} />
-                        {restriction && <Banner {...restriction} />}
-                        <Button label="Get back" onPress={chooseResist} />
-                        <Button
-                            label="Open anyway"
-                            variant="secondary"
-                            disabledReason={restriction?.title}
-                            onPress={() => setIsPickerVisible(true)}
+                        {!isBannerAboveText && banner}
+                        <ChoiceButtons
+                            openDisabledReason={restriction?.title}
+                            onResist={chooseResist}
+                            onOpen={() => setIsPickerVisible(true)}
                         />
                     </>
                 }
-                footerLink={
-                    restriction ? (
-                        <Button
-                            label="Emergency access"
-                            variant="link"
-                            icon={LifeBuoy}
-                            onPress={() => navigation.navigate('Emergency')}
-                        />
-                    ) : (
-                        <OpenCostCaption />
-                    )
-                }>
+                footerLink={<OpenFootnote />}>
+                {isBannerAboveText && banner}
                 {isSupportMessage ? (
                     <ScreenTitle title="You come first." />
                 ) : (
                     <ContextPills goal={goal} reflection={reflection} />
                 )}
-                <ReflectionText text={reflection.text} goalTitle={goal.title} />
+                <ReflectionText text={reflection.text} goalTitle={goal.title} isPlain={isSupportMessage} />
                 {isSupportMessage && <SupportLinks />}
                 {reflection.source === 'ai' && <ReportAction text={reflection.text} />}
             </GateScreen>

@@ -1,5 +1,4 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { LinkRow } from '../../components/LinkRow';
@@ -15,12 +14,13 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { logFailure } from '../../store/logFailure';
 import { selectIsEntitled } from '../../store/selectors';
 import { refreshSubscription } from '../../store/subscriptionActions';
+import { AppLogo } from './AppLogo';
 
 function describePlanDate({ status, expiresAt, willRenew }: Subscription, today: LocalDate): string {
     if (expiresAt === null) {
         return willRenew ? 'Renews automatically' : 'Renewal is off';
     }
-    const date = formatDate(getLocalDate(new Date(expiresAt)), today, 'long');
+    const date = formatDate(getLocalDate(new Date(expiresAt)), today);
     if (!willRenew) {
         return `Ends ${date}`;
     }
@@ -49,8 +49,7 @@ export function SubscriptionPanel(): ReactNode {
             <RowPanel>
                 {hasPlan ? (
                     <LinkRow
-                        icon={ShieldCheck}
-                        tone="primary"
+                        icon={<AppLogo />}
                         title={`${PLAN_NAMES[period]} plan`}
                         detail={describePlanDate(subscription, today)}
                         value="Manage"

@@ -18,7 +18,7 @@ function EmptyRecord(): ReactNode {
     return (
         <>
             <LandscapeIllustration style={styles.illustration} />
-            <AppText variant="title" isCentered>
+            <AppText variant="title" isCentered style={styles.emptyTitle}>
                 Your first reflection starts your record.
             </AppText>
             <AppText color="textSecondary" isCentered>
@@ -50,5 +50,6 @@ export function StatsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+    emptyTitle: { alignSelf: 'center', maxWidth: 250 },
     illustration: { marginHorizontal: -SCREEN_MARGIN, marginVertical: -8 },
 });

@@ -29,7 +29,7 @@ export function CountdownRing({ totalMinutes }: { totalMinutes: number }): React
                 <Circle {...CIRCLE_PROPS} stroke={colors.outline} />
                 <Circle
                     {...CIRCLE_PROPS}
-                    stroke={colors.warning}
+                    stroke={colors.chartOpens}
                     strokeLinecap="round"
                     strokeDasharray={CIRCUMFERENCE}
                     strokeDashoffset={CIRCUMFERENCE * elapsedRatio}
