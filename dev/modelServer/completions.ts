@@ -36,9 +36,8 @@ export function buildReflectionText({ goal, why, effort, answer1 }: ReflectionIn
     return [
         isHighEffort ? 'You have worked hard today, and you still paused.' : 'You paused, and that already counts.',
         `Your promise was ${quoteSentence(answer1)}`,
-        `“${goal}” matters for a reason you named yourself: ${quoteSentence(why)}`,
-        'Try giving it five quiet minutes, starting with the smallest piece you can see.',
-        'The app will still be there afterwards, and the choice is yours.',
+        `You chose ${goal} for a reason: ${quoteSentence(why)}`,
+        'What would five quiet minutes on it feel like first? The choice is yours.',
     ].join(' ');
 }
 
