@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeProvider';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
@@ -12,20 +12,22 @@ interface SegmentMeterProps {
     height?: number;
 }
 
-function Segment({ isFilled, isInitiallyFilled }: { isFilled: boolean; isInitiallyFilled: boolean }): ReactNode {
-    const { colors } = useTheme();
-    const fillRatio = useAnimatedNumber(Number(isFilled), { initialValue: Number(isInitiallyFilled) });
-    return (
-        <View style={[styles.segment, { backgroundColor: colors.outline }]}>
-            <Animated.View
-                style={[
-                    styles.segment,
-                    { backgroundColor: colors.primary, opacity: fillRatio, transform: [{ scaleX: fillRatio }] },
-                ]}
-            />
-        </View>
-    );
-}
+const Segment = memo(
+    ({ isFilled, isInitiallyFilled }: { isFilled: boolean; isInitiallyFilled: boolean }): ReactNode => {
+        const { colors } = useTheme();
+        const fillRatio = useAnimatedNumber(Number(isFilled), { initialValue: Number(isInitiallyFilled) });
+        return (
+            <View style={[styles.segment, { backgroundColor: colors.outline }]}>
+                <Animated.View
+                    style={[
+                        styles.segment,
+                        { backgroundColor: colors.primary, opacity: fillRatio, transform: [{ scaleX: fillRatio }] },
+                    ]}
+                />
+            </View>
+        );
+    },
+);
 
 /** Decorative: text beside the meter gives the numbers. With no segments it shows one empty track. */
 export function SegmentMeter({

@@ -3,6 +3,10 @@ import { getDaysLeft, getMinutesUntilMidnight, parseLocalDate } from './dates';
 import type { AppSelection, LocalDate } from './entities';
 
 const MAX_DAY_DISTANCE_WITHOUT_YEAR = 180;
+// Creating a formatter is slow, and selectors format a time at every clock tick.
+const CLOCK_TIME_FORMAT = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+const DATE_FORMAT = new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric' });
+const DATE_WITH_YEAR_FORMAT = new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'short', day: 'numeric' });
 
 export function formatCount(count: number, singular: string, plural: string = `${singular}s`): string {
     return `${count} ${count === 1 ? singular : plural}`;
@@ -60,7 +64,7 @@ export function formatCountdown(totalSeconds: number): string {
 
 /** "9:51 PM" or "21:51", by the device's locale. */
 export function formatClockTime(instant: Date): string {
-    return instant.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+    return CLOCK_TIME_FORMAT.format(instant);
 }
 
 /** "February 8, 2027". */
@@ -68,8 +72,8 @@ export function formatFullDate(date: LocalDate): string {
     return parseLocalDate(date).toLocaleDateString(undefined, { year: 'numeric', month: 'long', day: 'numeric' });
 }
 
-/** "Feb 8" or "February 8", with the year when `date` is far enough from `today` to be ambiguous. */
-export function formatDate(date: LocalDate, today: LocalDate, month: 'short' | 'long' = 'short'): string {
-    const year = Math.abs(getDaysLeft(date, today)) > MAX_DAY_DISTANCE_WITHOUT_YEAR ? 'numeric' : undefined;
-    return parseLocalDate(date).toLocaleDateString(undefined, { year, month, day: 'numeric' });
+/** "Feb 8", with the year when `date` is far enough from `today` to be ambiguous. */
+export function formatDate(date: LocalDate, today: LocalDate): string {
+    const needsYear = Math.abs(getDaysLeft(date, today)) > MAX_DAY_DISTANCE_WITHOUT_YEAR;
+    return (needsYear ? DATE_WITH_YEAR_FORMAT : DATE_FORMAT).format(parseLocalDate(date));
 }

@@ -51,7 +51,7 @@ describe('plans', () => {
 
     test('shows the date on which the trial ends', async () => {
         await renderPaywall();
-        expectText('January 12');
+        expectText('January 12, 2027');
     });
 
     test('offers no trial to a user who has had one', async () => {

@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import type { RouteParameters } from '../../types/routes';
@@ -13,6 +13,19 @@ import { ProgressPanel } from './ProgressPanel';
 import { ResistConfirmation } from './ResistConfirmation';
 import { ShortcutButtons } from './ShortcutButtons';
 import { UnreadableRecordBanner } from './UnreadableRecordBanner';
+
+/** Memoized, because each part subscribes to the store itself and none depends on the route's parameters. */
+const HomeContent = memo((): ReactNode => (
+    <>
+        <GoalSummary />
+        <BlockingBanner />
+        <UnreadableRecordBanner />
+        <OpenLimitPanel />
+        <ProgressPanel />
+        <EffortPanel />
+        <ShortcutButtons />
+    </>
+));
 
 export function HomeScreen({ navigation, route }: NativeStackScreenProps<RouteParameters, 'Home'>): ReactNode {
     const resistedReflectionId = route.params?.resistedReflectionId;
@@ -35,13 +48,7 @@ export function HomeScreen({ navigation, route }: NativeStackScreenProps<RoutePa
                     onPress={() => navigation.navigate('Settings')}
                 />
             }>
-            <GoalSummary />
-            <BlockingBanner />
-            <UnreadableRecordBanner />
-            <OpenLimitPanel />
-            <ProgressPanel />
-            <EffortPanel />
-            <ShortcutButtons />
+            <HomeContent />
         </Screen>
     );
 }

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Metric } from '../../components/Metric';
@@ -16,7 +16,7 @@ interface ProgressColumnProps extends ComponentProps<typeof Metric> {
     detail: string;
 }
 
-function ProgressColumn({ label, detail, ...metricProps }: ProgressColumnProps): ReactNode {
+const ProgressColumn = memo(({ label, detail, ...metricProps }: ProgressColumnProps): ReactNode => {
     return (
         <View accessible style={styles.column}>
             <AppText variant="overline">{label}</AppText>
@@ -24,7 +24,7 @@ function ProgressColumn({ label, detail, ...metricProps }: ProgressColumnProps):
             <AppText variant="caption">{detail}</AppText>
         </View>
     );
-}
+});
 
 export function ProgressPanel(): ReactNode {
     const { currentStreak, bestDayCount, resistancePercent, totalReclaimedMinutes, hasCompletedReflection } =

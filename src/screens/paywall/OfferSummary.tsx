@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Row';
 import { useAppState } from '../../context/StoreProvider';
 import { addLocalDays } from '../../domain/dates';
-import { formatDate } from '../../domain/formatting';
+import { formatFullDate } from '../../domain/formatting';
 import { TRIAL_DAY_COUNT } from '../../domain/subscription';
 
 export function OfferSummary({ hasTrial }: { hasTrial: boolean }): ReactNode {
@@ -20,7 +20,7 @@ export function OfferSummary({ hasTrial }: { hasTrial: boolean }): ReactNode {
             {hasTrial ? (
                 <Row
                     icon={CalendarCheck}
-                    title={formatDate(addLocalDays(today, TRIAL_DAY_COUNT), today, 'long')}
+                    title={formatFullDate(addLocalDays(today, TRIAL_DAY_COUNT))}
                     detail="Your plan begins. Cancel any time before."
                 />
             ) : (

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -41,7 +41,6 @@ export function QuestionsStep({ goal, initialAnswers }: QuestionsStepProps): Rea
     async function submitAnswers(): Promise<void> {
         const isFirstValid = validateText(answer1, TEXT_RULES.answer) === null;
         if (isFirstValid && validateText(answer2, TEXT_RULES.answer) === null) {
-            Keyboard.dismiss();
             await runAction(store => submitReflection(store, { answer1, answer2 }));
         } else {
             setWasSubmitted(true);

@@ -48,5 +48,8 @@ export function ReflectionScreen(): ReactNode {
     if (reflection.outcome === 'abandoned') {
         return <AbandonedStep onRestart={() => restartWithAnswers(reflection)} />;
     }
-    return reflection.id === loadingId ? <LoadingStep /> : <ResultStep goal={goal} reflection={reflection} />;
+    if (reflection.id === loadingId) {
+        return <LoadingStep />;
+    }
+    return <ResultStep goal={goal} reflectionId={reflection.id} text={reflection.text} source={reflection.source} />;
 }

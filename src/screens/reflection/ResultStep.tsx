@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Gauge from 'lucide-react-native/icons/gauge';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import { useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -11,9 +11,8 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { GateScreen } from '../../components/GateScreen';
 import { Pill } from '../../components/Pill';
 import { ScreenTitle } from '../../components/ScreenTitle';
-import { Sheet } from '../../components/Sheet';
 import { useAppState } from '../../context/StoreProvider';
-import { EFFORT_LEVELS, type Goal, type Reflection } from '../../domain/entities';
+import { EFFORT_LEVELS, type Goal, type ReflectionContent } from '../../domain/entities';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsWindowShort } from '../../hooks/useIsWindowShort';
@@ -23,17 +22,15 @@ import { ChoiceButtons } from './ChoiceButtons';
 import { ReflectionText } from './ReflectionText';
 import { ReportAction } from './ReportAction';
 import { SupportLinks } from './SupportLinks';
-import { UnlockLengthForm } from './UnlockLengthForm';
 import { useOpenRestriction } from './useOpenRestriction';
 
-interface ResultStepProps {
+interface ResultStepProps extends ReflectionContent {
     goal: Goal;
-    reflection: Reflection;
+    reflectionId: string;
 }
 
-function ContextPills({ goal, reflection }: ResultStepProps): ReactNode {
+function ContextPills({ goal, isOffline }: { goal: Goal; isOffline: boolean }): ReactNode {
     const effortLevel = useAppState(selectTodayEffort);
-    const isOffline = reflection.source === 'offline';
     return (
         <View style={styles.pills}>
             <DaysLeftPill deadline={goal.deadline} />
@@ -72,59 +69,49 @@ function OpenFootnote(): ReactNode {
     );
 }
 
-export function ResultStep({ goal, reflection }: ResultStepProps): ReactNode {
+/** Memoized, so that the outcome of a choice does not re-render the step just before navigation removes it. */
+export const ResultStep = memo(({ goal, reflectionId, text, source }: ResultStepProps): ReactNode => {
     const navigation = useAppNavigation();
     const restriction = useOpenRestriction();
     const { errorMessage, runAction } = useActionRunner();
-    const [isPickerVisible, setIsPickerVisible] = useState(false);
-    const isSupportMessage = reflection.source === 'support';
+    const isSupportMessage = source === 'support';
     const banner = restriction && <Banner {...restriction} />;
     const isBannerAboveText = useIsWindowShort() && restriction !== null;
-    const closePicker = (): void => setIsPickerVisible(false);
 
     function chooseResist(): Promise<void> {
         return runAction(async store => {
-            await recordResist(store, reflection.id);
-            navigation.popTo('Home', { resistedReflectionId: reflection.id });
+            await recordResist(store, reflectionId);
+            navigation.popTo('Home', { resistedReflectionId: reflectionId });
         });
     }
 
     return (
-        <>
-            <GateScreen
-                hasLandscape={!isSupportMessage && !isBannerAboveText}
-                footer={
-                    <>
-                        <ErrorBanner title="Not saved" message={errorMessage} />
-                        {!isBannerAboveText && banner}
-                        <ChoiceButtons
-                            openDisabledReason={restriction?.title}
-                            onResist={chooseResist}
-                            onOpen={() => setIsPickerVisible(true)}
-                        />
-                    </>
-                }
-                footerLink={<OpenFootnote />}>
-                {isBannerAboveText && banner}
-                {isSupportMessage ? (
-                    <ScreenTitle title="You come first." />
-                ) : (
-                    <ContextPills goal={goal} reflection={reflection} />
-                )}
-                <ReflectionText text={reflection.text} goalTitle={goal.title} isPlain={isSupportMessage} />
-                {isSupportMessage && <SupportLinks />}
-                {reflection.source === 'ai' && <ReportAction text={reflection.text} />}
-            </GateScreen>
-            <Sheet
-                isVisible={isPickerVisible}
-                title="For how long?"
-                subtitle="Unlocks all your blocked apps."
-                onClose={closePicker}>
-                <UnlockLengthForm reflectionId={reflection.id} onCancel={closePicker} />
-            </Sheet>
-        </>
+        <GateScreen
+            hasLandscape={!isSupportMessage && !isBannerAboveText}
+            footer={
+                <>
+                    <ErrorBanner title="Not saved" message={errorMessage} />
+                    {!isBannerAboveText && banner}
+                    <ChoiceButtons
+                        reflectionId={reflectionId}
+                        openDisabledReason={restriction?.title}
+                        onResist={chooseResist}
+                    />
+                </>
+            }
+            footerLink={<OpenFootnote />}>
+            {isBannerAboveText && banner}
+            {isSupportMessage ? (
+                <ScreenTitle title="You come first." />
+            ) : (
+                <ContextPills goal={goal} isOffline={source === 'offline'} />
+            )}
+            <ReflectionText text={text} goalTitle={goal.title} isPlain={isSupportMessage} />
+            {isSupportMessage && <SupportLinks />}
+            {source === 'ai' && <ReportAction text={text} />}
+        </GateScreen>
     );
-}
+});
 
 const styles = StyleSheet.create({
     pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { StepSelector } from '../../components/StepSelector';
@@ -8,6 +8,7 @@ import type { DayStat } from '../../domain/entities';
 import { formatDate } from '../../domain/formatting';
 import { WINDOW_DAY_COUNT } from '../../domain/statistics';
 import { MAX_CONTENT_WIDTH, PANEL_PADDING, SCREEN_MARGIN } from '../../theme/layout';
+import { useIsAfterFirstFrame } from './useIsAfterFirstFrame';
 
 const AXIS_LABEL_WIDTH = 28;
 const PANEL_BORDER_WIDTH = 1;
@@ -34,20 +35,29 @@ export function usePlotWidths(): { plotWidth: number; dayWidth: number } {
     return { plotWidth, dayWidth: plotWidth / WINDOW_DAY_COUNT };
 }
 
-interface ChartFrameProps extends PropsWithChildren {
+interface ChartFrameProps {
     dayStats: DayStat[];
     height: number;
     maxValue: number;
     /** The whole chart in words, for screen readers. */
     summary: string;
     describeDay(dayStat: DayStat): string;
+    renderPlot(): ReactNode;
 }
 
-export function ChartFrame({ dayStats, height, maxValue, summary, describeDay, children }: ChartFrameProps): ReactNode {
+export function ChartFrame({
+    dayStats,
+    height,
+    maxValue,
+    summary,
+    describeDay,
+    renderPlot,
+}: ChartFrameProps): ReactNode {
     const { colors } = useTheme();
     const { dayWidth } = usePlotWidths();
     const today = useAppState(state => state.today);
     const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+    const isAfterFirstFrame = useIsAfterFirstFrame();
     const formatDay = ({ date }: DayStat): string => (date === today ? 'Today' : formatDate(date, today));
     const selectedDay = selectedIndex === null ? undefined : dayStats[selectedIndex];
     const selectionText = selectedDay && `${formatDay(selectedDay)}: ${describeDay(selectedDay)}`;
@@ -81,7 +91,7 @@ export function ChartFrame({ dayStats, height, maxValue, summary, describeDay, c
                     />
                 )}
                 <View aria-hidden style={styles.plot}>
-                    {children}
+                    {isAfterFirstFrame && renderPlot()}
                 </View>
             </StepSelector>
             <View aria-hidden style={styles.dateLabels}>

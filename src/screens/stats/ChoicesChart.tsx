@@ -60,19 +60,21 @@ export function ChoicesChart({ dayStats }: { dayStats: DayStat[] }): ReactNode {
                 height={CHART_HEIGHT}
                 maxValue={maxValue}
                 summary={`Resists and opens in the last ${WINDOW_DAY_COUNT} days: ${describeChoices(totals)}`}
-                describeDay={describeChoices}>
-                <BarChart
-                    {...DATA_ONLY_CHART_PROPS}
-                    disablePress
-                    stackData={stackData}
-                    width={plotWidth}
-                    height={CHART_HEIGHT}
-                    maxValue={maxValue}
-                    barWidth={dayWidth - barSpacing}
-                    spacing={barSpacing}
-                    initialSpacing={barSpacing / 2}
-                />
-            </ChartFrame>
+                describeDay={describeChoices}
+                renderPlot={() => (
+                    <BarChart
+                        {...DATA_ONLY_CHART_PROPS}
+                        disablePress
+                        stackData={stackData}
+                        width={plotWidth}
+                        height={CHART_HEIGHT}
+                        maxValue={maxValue}
+                        barWidth={dayWidth - barSpacing}
+                        spacing={barSpacing}
+                        initialSpacing={barSpacing / 2}
+                    />
+                )}
+            />
         </Panel>
     );
 }

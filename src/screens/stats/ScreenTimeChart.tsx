@@ -29,27 +29,29 @@ export function ScreenTimeChart({ dayStats, summary }: { dayStats: DayStat[]; su
             height={CHART_HEIGHT}
             maxValue={maxValue}
             summary={summary}
-            describeDay={describeScreenTime}>
-            <LineChart
-                {...DATA_ONLY_CHART_PROPS}
-                data={data}
-                interpolateMissingValues={false}
-                extrapolateMissingValues={false}
-                width={plotWidth}
-                height={CHART_HEIGHT}
-                maxValue={maxValue}
-                spacing={dayWidth}
-                initialSpacing={dayWidth / 2}
-                color={colors.primary}
-                thickness={2}
-                strokeLinecap="round"
-                dataPointsColor={colors.primary}
-                areaChart
-                startFillColor={colors.primary}
-                endFillColor={colors.primary}
-                startOpacity={0.2}
-                endOpacity={0.06}
-            />
-        </ChartFrame>
+            describeDay={describeScreenTime}
+            renderPlot={() => (
+                <LineChart
+                    {...DATA_ONLY_CHART_PROPS}
+                    data={data}
+                    interpolateMissingValues={false}
+                    extrapolateMissingValues={false}
+                    width={plotWidth}
+                    height={CHART_HEIGHT}
+                    maxValue={maxValue}
+                    spacing={dayWidth}
+                    initialSpacing={dayWidth / 2}
+                    color={colors.primary}
+                    thickness={2}
+                    strokeLinecap="round"
+                    dataPointsColor={colors.primary}
+                    areaChart
+                    startFillColor={colors.primary}
+                    endFillColor={colors.primary}
+                    startOpacity={0.2}
+                    endOpacity={0.06}
+                />
+            )}
+        />
     );
 }

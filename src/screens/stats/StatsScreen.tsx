@@ -13,6 +13,7 @@ import { SCREEN_MARGIN } from '../../theme/layout';
 import { ChoicesChart } from './ChoicesChart';
 import { ScreenTimePanel } from './ScreenTimePanel';
 import { StreakHistory } from './StreakHistory';
+import { useIsAfterFirstFrame } from './useIsAfterFirstFrame';
 
 function EmptyRecord(): ReactNode {
     return (
@@ -31,6 +32,7 @@ function EmptyRecord(): ReactNode {
 export function StatsScreen(): ReactNode {
     const statistics = useStatistics();
     const { hasCompletedReflection, windowDayStats } = statistics;
+    const isAfterFirstFrame = useIsAfterFirstFrame();
     return (
         <Screen
             headerStart={<DismissButton />}
@@ -40,7 +42,7 @@ export function StatsScreen(): ReactNode {
                 <>
                     <ChoicesChart dayStats={windowDayStats} />
                     <ScreenTimePanel dayStats={windowDayStats} />
-                    <StreakHistory {...statistics} />
+                    {isAfterFirstFrame && <StreakHistory {...statistics} />}
                 </>
             ) : (
                 <EmptyRecord />
