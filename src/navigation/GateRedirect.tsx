@@ -1,7 +1,7 @@
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useAppState, useAppStore } from '../context/StoreProvider';
-import { selectActiveUnlock, selectTodayStat } from '../store/selectors';
+import { selectActiveUnlock } from '../store/selectors';
 import type { RouteParameters } from '../types/routes';
 import { getGateRoute } from './getInitialRoutes';
 
@@ -13,12 +13,12 @@ function showAboveHome(navigation: RootNavigation, name: keyof RouteParameters):
     navigation.reset({ index: 1, routes: [{ name: 'Home', key: homeKey }, { name }] });
 }
 
-/** An open gate keeps what the user has typed. A used Emergency has no field, so it closes. */
-function showGate(navigation: RootNavigation, gateRoute: keyof RouteParameters, emergencyUsed: boolean): void {
+/** A Reflection screen stays mounted, also below Emergency, so that it keeps the typed answers. */
+function showGate(navigation: RootNavigation, gateRoute: keyof RouteParameters): void {
     const routeName = navigation.getCurrentRoute()?.name;
-    if (routeName === 'Emergency' && emergencyUsed) {
+    if (routeName === 'Emergency') {
         navigation.dispatch(StackActions.popTo(gateRoute));
-    } else if (routeName !== 'Reflection' && routeName !== 'Emergency') {
+    } else if (routeName !== 'Reflection') {
         showAboveHome(navigation, gateRoute);
     }
 }
@@ -37,7 +37,7 @@ export function GateRedirect({ navigation }: { navigation: RootNavigation }): Re
         store.setState({ hasReflectionRequest: false });
         const gateRoute = getGateRoute(store.getState());
         if (gateRoute !== null) {
-            showGate(navigation, gateRoute, selectTodayStat(store.getState()).emergencyUsed);
+            showGate(navigation, gateRoute);
         }
     }, [hasReflectionRequest, navigation, store]);
 

@@ -37,6 +37,7 @@ describe('on foreground', () => {
         ['Home', []],
         ['Stats', ['Stats']],
         ['an unchanged editor', ['Limits']],
+        ['Emergency without a typed reason', ['Emergency access']],
         ['a screen opened from Settings', ['Settings', 'What leaves this phone']],
         ['a sheet on Home', [/0 of 3 used/]],
         ['a sheet on Settings', ['Settings', 'Delete all data']],
@@ -55,6 +56,14 @@ describe('on foreground', () => {
         await pressButton('Emergency access');
         await tapShield(services);
         expectScreen('Questions');
+    });
+
+    test('returns from Emergency to the typed answers below it', async () => {
+        const services = await renderQuestions();
+        await typeText(FIRST_QUESTION, 'Two pages');
+        await pressButton('Emergency access');
+        await tapShield(services);
+        expect(screen.getByLabelText(FIRST_QUESTION)).toHaveDisplayValue('Two pages');
     });
 
     test('opens the questions after an unlock has ended in the background', async () => {
@@ -101,6 +110,15 @@ describe('on foreground', () => {
         await typeText(REASON_LABEL, 'Call my');
         await tapShield(services);
         expect(screen.getByLabelText(REASON_LABEL)).toHaveDisplayValue('Call my');
+    });
+
+    test('opens the questions after a typed emergency reason is discarded', async () => {
+        const services = await renderSeededApp();
+        await pressButton('Emergency access');
+        await typeText(REASON_LABEL, 'Call my');
+        await tapShield(services);
+        await pressButton('Discard');
+        expectScreen('Questions');
     });
 });
 
