@@ -33,21 +33,26 @@ export interface AppStore extends StoreApi<AppState> {
     mutexes: Record<'records' | 'billing' | 'reminders', Mutex>;
 }
 
+/** The state before launch and after "Delete all data", without the fields that are read from the device. */
+export const INITIAL_STATE: Omit<AppState, 'now' | 'today' | 'permissionStatus' | 'hasUsageAccess'> = {
+    records: INITIAL_RECORDS,
+    isSelectionInvalid: false,
+    hasSyncFailure: false,
+    hasUnreadableValues: false,
+    hasReflectionRequest: false,
+    loadingReflectionId: null,
+    nativeRelockAtMs: null,
+    reminderScheduleKey: null,
+};
+
 export function createAppStore(services: Services): AppStore {
     const now = services.clock.getNow();
     const stateStore = createStore<AppState>(() => ({
-        records: INITIAL_RECORDS,
+        ...INITIAL_STATE,
         now,
         today: getLocalDate(now),
         permissionStatus: 'not_requested',
-        isSelectionInvalid: false,
         hasUsageAccess: true,
-        hasSyncFailure: false,
-        hasUnreadableValues: false,
-        hasReflectionRequest: false,
-        loadingReflectionId: null,
-        nativeRelockAtMs: null,
-        reminderScheduleKey: null,
     }));
     return {
         ...stateStore,

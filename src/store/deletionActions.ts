@@ -1,5 +1,4 @@
-import { INITIAL_RECORDS } from '../domain/entities';
-import type { AppStore } from './appStore';
+import { INITIAL_STATE, type AppStore } from './appStore';
 import { saveSettings } from './settingsActions';
 
 async function deleteAccount(store: AppStore): Promise<void> {
@@ -21,16 +20,7 @@ async function deleteDeviceData(store: AppStore): Promise<void> {
     await tokenStore.deleteTokens();
     // Last, because storage holds `deletionStep`.
     await storage.clear();
-    store.setState({
-        records: INITIAL_RECORDS,
-        isSelectionInvalid: false,
-        hasSyncFailure: false,
-        hasUnreadableValues: false,
-        hasReflectionRequest: false,
-        loadingReflectionId: null,
-        nativeRelockAtMs: null,
-        reminderScheduleKey: null,
-    });
+    store.setState(INITIAL_STATE);
 }
 
 /** Starts or resumes "Delete all data". After an `ApiError`, nothing has been deleted on the device. */
