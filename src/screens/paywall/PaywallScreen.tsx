@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { privacyPolicyUrl, termsUrl } from '../../../app.json';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -11,8 +11,8 @@ import { Screen } from '../../components/Screen';
 import { TextLink } from '../../components/TextLink';
 import { useTheme } from '../../context/ThemeProvider';
 import { getPlanPeriod, PRODUCT_IDS, TRIAL_DAY_COUNT, type Plan } from '../../domain/subscription';
-import { useActionRunner } from '../../hooks/useActionRunner';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useUrlOpener } from '../../hooks/useUrlOpener';
 import { GAP } from '../../theme/layout';
 import { OfferSummary } from './OfferSummary';
 import { PlanOptions } from './PlanOptions';
@@ -48,11 +48,10 @@ function LoadingPanel(): ReactNode {
 export function PaywallScreen(): ReactNode {
     const { status, plans, loadPlans } = usePlans();
     const { notice, startPurchase, startRestore, clearNotice, leavePaywall } = usePurchaseFlow();
-    const { errorMessage, runAction } = useActionRunner();
+    const { errorMessage, openUrl } = useUrlOpener();
     const [selectedProductId, setSelectedProductId] = useState(PRODUCT_IDS.year);
     const selectedPlan = plans.find(plan => plan.productId === selectedProductId) ?? plans[0];
     const visibleNotice = notice ?? (status === 'failed' ? NOTICES.unreachable : null);
-    const openUrl = (url: string): Promise<void> => runAction(() => Linking.openURL(url));
 
     useAnnouncement(visibleNotice?.title ?? null);
 

@@ -5,7 +5,6 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { privacyPolicyUrl } from '../../../app.json';
 import { AiDataPanel } from '../../components/AiDataPanel';
 import { AppText } from '../../components/AppText';
@@ -18,11 +17,11 @@ import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useAppState } from '../../context/StoreProvider';
-import { useActionRunner } from '../../hooks/useActionRunner';
+import { useUrlOpener } from '../../hooks/useUrlOpener';
 
 export function PrivacyScreen(): ReactNode {
     const aiConsent = useAppState(state => state.records.settings.aiConsent);
-    const { errorMessage, runAction } = useActionRunner();
+    const { errorMessage, openUrl } = useUrlOpener();
     return (
         <Screen headerStart={<DismissButton />}>
             <ScreenTitle title="What leaves this phone" />
@@ -53,7 +52,7 @@ export function PrivacyScreen(): ReactNode {
                 label="Read the privacy policy"
                 variant="link"
                 icon={ExternalLink}
-                onPress={() => runAction(() => Linking.openURL(privacyPolicyUrl))}
+                onPress={() => openUrl(privacyPolicyUrl)}
             />
         </Screen>
     );

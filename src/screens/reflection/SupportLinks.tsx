@@ -1,15 +1,13 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { LinkRow } from '../../components/LinkRow';
 import { RowPanel } from '../../components/RowPanel';
-import { useActionRunner } from '../../hooks/useActionRunner';
+import { useUrlOpener } from '../../hooks/useUrlOpener';
 
 export function SupportLinks(): ReactNode {
-    const { errorMessage, runAction } = useActionRunner();
-    const openUrl = (url: string): Promise<void> => runAction(() => Linking.openURL(url));
+    const { errorMessage, openUrl } = useUrlOpener();
     return (
         <>
             <RowPanel>
