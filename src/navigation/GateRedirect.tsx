@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useAppState, useAppStore } from '../context/StoreProvider';
 import { selectActiveUnlock } from '../store/selectors';
 import type { RouteParameters } from '../types/routes';
-import { getGateRoute } from './getInitialRoutes';
+import { getGateRoute } from './getGateRoute';
 
 type RootNavigation = NavigationContainerRef<RouteParameters>;
 

@@ -1,16 +1,8 @@
 import { SETUP_STEPS } from '../domain/entities';
 import { getPendingReflection } from '../domain/reflection';
 import type { AppState } from '../store/appStore';
-import { selectActiveUnlock } from '../store/selectors';
 import { SETUP_ROUTES, type RouteParameters } from '../types/routes';
-
-/** Where a tap on the shield leads. Null leaves the user in set-up, or on the screen that asks for a goal. */
-export function getGateRoute(state: AppState): 'Reflection' | 'Unlocked' | null {
-    if (!state.records.settings.onboardingDone || state.records.goal === null) {
-        return null;
-    }
-    return selectActiveUnlock(state) ? 'Unlocked' : 'Reflection';
-}
+import { getGateRoute } from './getGateRoute';
 
 /** The stack at launch, bottom first. */
 export function getInitialRoutes(state: AppState): (keyof RouteParameters)[] {

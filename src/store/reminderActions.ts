@@ -1,12 +1,8 @@
-import { getLocalDate } from '../domain/dates';
-import type { EffortLevel, Settings } from '../domain/entities';
-import { setEffortLevel } from '../domain/history';
+import type { Settings } from '../domain/entities';
 import { listReminderTimes } from '../domain/reminder';
 import { NotificationPermissionError } from '../services/Reminders';
 import type { AppStore } from './appStore';
-import { logFailure } from './logFailure';
 import { saveSettings } from './settingsActions';
-import { updateRecords } from './transaction';
 
 /** Brings the scheduled notifications in line with the records. */
 export function syncReminder(store: AppStore): Promise<void> {
@@ -32,9 +28,4 @@ export async function saveReminder(
     }
     await saveSettings(store, changes);
     await syncReminder(store);
-}
-
-export async function saveEffort(store: AppStore, level: EffortLevel): Promise<void> {
-    await updateRecords(store, (records, now) => setEffortLevel(records, getLocalDate(now), level));
-    await syncReminder(store).catch(logFailure);
 }

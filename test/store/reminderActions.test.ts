@@ -1,6 +1,7 @@
 /** @jest-environment ./test/support/TimeZoneEnvironment.js */
 import { NotificationPermissionError } from '../../src/services/Reminders';
-import { saveEffort, saveReminder, syncReminder } from '../../src/store/reminderActions';
+import { saveEffort } from '../../src/store/effortActions';
+import { saveReminder, syncReminder } from '../../src/store/reminderActions';
 import { selectTodayEffort } from '../../src/store/selectors';
 import { setTimeZone } from '../support/deviceTime';
 import { launchSeededStore } from '../support/launchStore';

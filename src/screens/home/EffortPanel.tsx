@@ -8,7 +8,7 @@ import { EFFORT_LABELS } from '../../constants/labels';
 import { useAppState } from '../../context/StoreProvider';
 import { EFFORT_LEVELS, type EffortLevel } from '../../domain/entities';
 import { useActionRunner } from '../../hooks/useActionRunner';
-import { saveEffort } from '../../store/reminderActions';
+import { saveEffort } from '../../store/effortActions';
 import { selectTodayEffort } from '../../store/selectors';
 import { layoutStyles, MIN_TOUCH_SIZE } from '../../theme/layout';
 import { EffortTrack, THUMB_SIZE } from './EffortTrack';
