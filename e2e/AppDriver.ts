@@ -3,7 +3,7 @@ import { SAMPLE_ANSWERS } from '../dev/scenarios/todayEvents';
 import type { Answers, UnlockMinutes } from '../src/domain/entities';
 import type { PhoneDriver } from './PhoneDriver';
 
-export const SAMPLE_GOAL = {
+const SAMPLE_GOAL = {
     title: 'Finish thesis',
     why: 'So I can graduate in spring and stop carrying it everywhere.',
 };

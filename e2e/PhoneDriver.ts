@@ -2,7 +2,7 @@ import type { CDPSession, Locator, Page } from '@playwright/test';
 import type { ModelMode } from '../dev/modelServer/modes';
 import type { PhoneSettings } from '../dev/preview/phone/phoneSettings';
 import type { ScenarioName } from '../dev/scenarios/definitions';
-import type { LocalDate, LocalTime } from '../src/domain/entities';
+import type { LocalTime } from '../src/domain/entities';
 
 const SCREEN_SIZES = {
     small: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
@@ -76,12 +76,6 @@ export class PhoneDriver {
 
     advanceToMidnight() {
         return this.page.evaluate(() => window.previewController.advanceToMidnight());
-    }
-
-    /** Enters `value` in the open date or time picker and confirms it. */
-    async pickDateTime(value: LocalDate | LocalTime) {
-        await this.page.locator('.date-time-input').fill(value);
-        await this.page.getByRole('button', { name: 'Done', exact: true }).click();
     }
 
     private async waitForLaunch() {

@@ -70,7 +70,7 @@ function buildShieldState(records: Records, now: Date): FakeShieldState {
 }
 
 /** Apart from the purchase id, the result depends only on `name` and `now`. */
-export async function buildScenario(name: ScenarioName, now: Date): Promise<Scenario> {
+async function buildScenario(name: ScenarioName, now: Date): Promise<Scenario> {
     const definition: ScenarioDefinition | null = SCENARIO_DEFINITIONS[name];
     if (definition === null) {
         return { records: INITIAL_RECORDS, shieldState: buildFakeShieldState(), billingState: buildFakeBillingState() };

@@ -15,7 +15,7 @@ export interface StreakSummary {
 }
 
 /** Such a day ends a streak once the day is over. */
-export function hasOpensWithoutResist(dayStat: DayStat): boolean {
+function hasOpensWithoutResist(dayStat: DayStat): boolean {
     return dayStat.opens > 0 && dayStat.resists === 0;
 }
 

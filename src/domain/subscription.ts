@@ -2,7 +2,7 @@ import type { StoreStatus, Subscription, SubscriptionStatus, Timestamp } from '.
 
 export const TRIAL_DAY_COUNT = 3;
 
-export type PlanPeriod = 'year' | 'month';
+type PlanPeriod = 'year' | 'month';
 
 export const PRODUCT_IDS: Record<PlanPeriod, string> = { year: 'tarn_yearly', month: 'tarn_monthly' };
 

@@ -22,7 +22,7 @@ const REPLACEMENT_SETTINGS = { ...INITIAL_RECORDS.settings, onboardingDone: true
 const REPLACEMENT_BLOCK_CONFIG = { ...INITIAL_RECORDS.blockConfig, enabled: true };
 const REPLACEMENT_SUBSCRIPTION: Subscription = { ...INITIAL_RECORDS.subscription, status: 'active', willRenew: true };
 
-export interface ReadResult<Data> {
+interface ReadResult<Data> {
     data: Data;
     hasUnreadableValues: boolean;
 }

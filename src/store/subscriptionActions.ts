@@ -24,7 +24,7 @@ export async function sendReceipt(store: AppStore): Promise<void> {
 }
 
 /** Waits for the end of set-up, so that "Delete all data" is not followed at once by a new account. Never rejects. */
-export async function sendChangedReceipt(store: AppStore): Promise<void> {
+async function sendChangedReceipt(store: AppStore): Promise<void> {
     const { settings, subscription } = store.getState().records;
     if (settings.onboardingDone && needsVerification(subscription)) {
         await sendReceipt(store).catch(logFailure);

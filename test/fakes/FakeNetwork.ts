@@ -1,16 +1,15 @@
 import type { Schemas } from '../../src/api/http';
 import type { Network, SessionTokens } from '../../src/services/Services';
 
-export type Route =
+type Route =
     | 'POST /account'
     | 'POST /account/token'
     | 'DELETE /account'
     | 'POST /reflection'
     | 'POST /reflection/report'
-    | 'GET /subscription'
     | 'PUT /subscription';
 
-export interface RecordedRequest {
+interface RecordedRequest {
     route: Route;
     /** Names are in lower case. */
     headers: Record<string, string>;
@@ -62,7 +61,7 @@ export class FakeNetwork implements Network {
     readonly accountIds = new Set<number>();
     /** Null is an unknown connection state. While it is false, every request fails. */
     isConnected: boolean | null = true;
-    /** The response body of both subscription routes. */
+    /** The response body of `PUT /subscription`. */
     subscription: Schemas['Subscription'] = { status: 'none', productId: null, expiresAt: null, trialStartedAt: null };
     private readonly replies = new Map<Route, Reply>();
     private readonly accountIdsByAccessToken = new Map<string, number>();
@@ -160,7 +159,6 @@ export class FakeNetwork implements Network {
                 return buildJsonResponse(200, { text: buildAiText(body?.goal) });
             case 'POST /reflection/report':
                 return new Response(null, { status: 202 });
-            case 'GET /subscription':
             case 'PUT /subscription':
                 return buildJsonResponse(200, this.subscription);
         }

@@ -83,7 +83,7 @@ export function buildReflection(overrides: Partial<Reflection> = {}): Reflection
 }
 
 /** Active, started at `NOW`. `endsAt` follows from `startedAt` and `minutes` unless it is given. */
-export function buildUnlock(overrides: Partial<Unlock> = {}): Unlock {
+function buildUnlock(overrides: Partial<Unlock> = {}): Unlock {
     const { startedAt = NOW.toISOString(), minutes = 10 } = overrides;
     return {
         id: 'unlock-1',

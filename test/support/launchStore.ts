@@ -7,7 +7,7 @@ import { startUnlock } from '../../src/store/unlockActions';
 import { ANSWERS, buildRecords, NOW, type RecordOverrides } from './builders';
 import { createSeededServices, type FakeServices } from './createFakeServices';
 
-export type TestStore = AppStore & { services: FakeServices };
+type TestStore = AppStore & { services: FakeServices };
 
 /** Lets unawaited actions finish, also under fake timers. The fakes use no timers, so one macrotask suffices. */
 export function flushPromises(): Promise<void> {

@@ -18,7 +18,7 @@ const SCREEN_TEXTS = {
     Settings: 'Delete all data',
 };
 
-export type ScreenName = keyof typeof SCREEN_TEXTS;
+type ScreenName = keyof typeof SCREEN_TEXTS;
 
 export function expectScreen(expectedName: ScreenName): void {
     const visibleNames = Object.keys(SCREEN_TEXTS).filter(name => screen.queryByText(SCREEN_TEXTS[name]) !== null);

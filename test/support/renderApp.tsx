@@ -55,11 +55,7 @@ export async function renderScenario(name: ScenarioName): Promise<FakeServices> 
     return renderApp(services);
 }
 
-export function closeApp(): void {
-    screen.unmount();
-}
-
 export async function restartApp(services: FakeServices): Promise<void> {
-    closeApp();
+    screen.unmount();
     await renderApp(services);
 }

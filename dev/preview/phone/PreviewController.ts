@@ -18,10 +18,6 @@ export class PreviewController {
         return this.phone.snapshotStore;
     }
 
-    getSnapshot(): PhoneSnapshot {
-        return this.phone.buildSnapshot();
-    }
-
     openScenario(name: ScenarioName): void {
         window.location.replace(`?scenario=${name}`);
     }

@@ -23,7 +23,6 @@ export interface PhoneSnapshot {
     isShielding: boolean;
     summary: ShieldSummary | null;
     reminderTimes: Date[];
-    hasSessionTokens: boolean;
     /** Calls since the page load whose effect a browser cannot show: system screens and haptics. Oldest first. */
     systemCalls: string[];
 }
@@ -48,7 +47,7 @@ export class SimulatedPhone {
         this.commitState();
     }
 
-    buildSnapshot(): PhoneSnapshot {
+    private buildSnapshot(): PhoneSnapshot {
         const now = this.clock.getNow();
         return {
             scenarioName: this.state.scenarioName,
@@ -58,7 +57,6 @@ export class SimulatedPhone {
             isShielding: this.shield.isShielding(),
             summary: this.state.shieldState.summary,
             reminderTimes: this.reminders.scheduledTimes,
-            hasSessionTokens: this.state.tokens !== null,
             systemCalls: [...this.systemCalls],
         };
     }
