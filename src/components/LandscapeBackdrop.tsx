@@ -10,7 +10,7 @@ const STATUS_BAR_OVERLAP = 28;
 const CONTENT_OVERLAP = 54;
 const FADE_HEIGHT = 100;
 
-/** The illustration behind a screen's header. It gives up the lake, but never the peak, to content that needs room. */
+/** The illustration behind a screen's header. Tall content crops its bottom, down to `MIN_HEIGHT_RATIO`. */
 export function LandscapeBackdrop(): ReactNode {
     const { colors } = useTheme();
     const gradientId = useId();

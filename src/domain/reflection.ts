@@ -20,7 +20,7 @@ function putReflection(records: Records, reflection: Reflection): Records {
 }
 
 function hasTimedOut(reflection: Reflection, now: Date): boolean {
-    // The absolute value keeps a clock that was set back from holding a reflection pending.
+    // The absolute value makes a reflection also time out when the clock was set back.
     return Math.abs(now.getTime() - Date.parse(reflection.createdAt)) >= ABANDONMENT_TIMEOUT_MINUTES * MS_PER_MINUTE;
 }
 

@@ -73,7 +73,7 @@ export function buildTemplateText({ goal, answer1, effort, today, templateUseCou
         goalSentence: buildGoalSentence(goal.title, getDaysLeft(goal.deadline, today)),
         effortSentence: effort === null ? UNSET_EFFORT_SENTENCE : EFFORT_SENTENCES[effort],
     };
-    // The two quotes share the words that the rest leaves, so the title and the last sentence are never cut.
+    // Each quote gets half of the remaining word count, so the title and the last sentence are never cut.
     const fixedWordCount = countWords(renderVariant({ ...sentences, promiseQuote: '', whyQuote: '' }));
     const quoteWordCount = Math.min(MAX_QUOTE_WORD_COUNT, Math.floor((MAX_REFLECTION_WORD_COUNT - fixedWordCount) / 2));
     return renderVariant({

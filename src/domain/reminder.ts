@@ -2,7 +2,7 @@ import { addLocalDays, getLocalDate, parseLocalDate } from './dates';
 import type { Records } from './entities';
 import { getEffortLevel } from './history';
 
-// iOS keeps at most 64 pending notifications. Every launch extends the schedule.
+// iOS keeps at most 64 pending notifications. Every foreground extends the schedule.
 const SCHEDULED_DAY_COUNT = 30;
 
 /** The upcoming reminder times, without the dates whose effort is set. Empty when the reminder is off. */

@@ -31,6 +31,7 @@ function listMonths(monthRange: StorageIndex['monthRange']): LocalMonth[] {
     if (monthRange === null) {
         return [];
     }
+    // The end is day 2, because daylight saving time can move the start of a month past 00:00.
     const interval = { start: parseLocalDate(`${monthRange.first}-01`), end: parseLocalDate(`${monthRange.last}-02`) };
     return eachMonthOfInterval(interval).map(monthStart => getLocalMonth(getLocalDate(monthStart)));
 }

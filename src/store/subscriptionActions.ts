@@ -42,7 +42,7 @@ export async function refreshSubscription(store: AppStore): Promise<void> {
         }));
     });
     await syncShield(store);
-    // Not awaited: a purchase is complete without our server.
+    // Not awaited: a purchase is complete without the server.
     sendChangedReceipt(store);
 }
 

@@ -50,7 +50,7 @@ function runUnlockTransaction(
     }).finally(() => syncShield(store));
 }
 
-/** Spends one of today's opens. */
+/** "Open anyway". Counts one open on today's date. */
 export function startUnlock(store: AppStore, reflectionId: string, minutes: UnlockMinutes): Promise<void> {
     return runUnlockTransaction(store, (records, now) =>
         addNormalUnlock(records, { id: nanoid(), reflectionId, minutes }, now),

@@ -171,7 +171,7 @@ describe('deleteAccount', () => {
         expect(network.requests).toEqual([]);
     });
 
-    test('does not take an expired access token for a deleted account', async () => {
+    test('does not treat an expired access token as a deleted account', async () => {
         storeExpiredSession();
         await api.deleteAccount();
         expect(network.accountIds.size).toBe(0);

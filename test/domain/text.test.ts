@@ -37,7 +37,7 @@ describe('trimReflectionText', () => {
         expect(trimReflectionText(buildWords(200))).toBe(`${buildWords(120)}…`);
     });
 
-    test('does not take a decimal point for a sentence end', () => {
+    test('does not treat a decimal point as a sentence end', () => {
         expect(trimReflectionText(`${buildWords(100)}. Only 2.5 ${buildWords(30)}`)).toBe(`${buildWords(100)}.`);
     });
 

@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from '../../src/domain/dates';
 import type { Clock } from '../../src/services/Services';
 
-/** Stands still until it is set or advanced. It is independent of Jest's timers. */
+/** Returns a fixed time until it is set or advanced. It is independent of Jest's timers. */
 export class FakeClock implements Clock {
     private nowMs: number;
 

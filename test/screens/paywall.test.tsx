@@ -123,7 +123,7 @@ describe('purchase', () => {
         expectScreen('Home');
     });
 
-    test('turns blocking on while our server is unreachable', async () => {
+    test('turns blocking on while the server is unreachable', async () => {
         const { network } = await renderPaywall();
         network.isConnected = false;
         await pressButton(TRIAL_BUTTON);

@@ -180,7 +180,7 @@ describe('support message', () => {
         expectText('You come first.');
     });
 
-    test('keeps the daily limit in force', async () => {
+    test('disables "Open anyway" when opens equals dailyOpenLimit', async () => {
         await renderResult({ ...SUPPORT_REFLECTION, dayStats: [{ opens: 3 }] });
         expectDisabledButton('Open anyway', 'Daily limit reached');
     });

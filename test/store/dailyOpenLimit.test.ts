@@ -49,7 +49,7 @@ describe('with no opens remaining', () => {
         expect(selectTodayStat(store.getState()).resists).toBe(1);
     });
 
-    test('a restart restores none', async () => {
+    test('a restart does not reset the open count', async () => {
         const store = await launchSeededStore({ blockConfig: { dailyOpenLimit: 1 } });
         await completeOpen(store);
         store.services.clock.advanceMinutes(10);
@@ -164,7 +164,7 @@ describe('after travel', () => {
         await expect(completeOpen(store)).rejects.toThrow(DailyLimitError);
     });
 
-    test('west to a date that launch did not read, a new unlock joins the stored ones', async () => {
+    test('west to a date that launch did not read, a new unlock is appended to the stored ones', async () => {
         const { services } = await launchSeededStore({ unlocks: [{ state: 'expired' }] });
         setTimeZone('Asia/Tokyo');
         const store = await launchStore(services);

@@ -94,7 +94,7 @@ describe('when liftShield rejects', () => {
         expect([...observedUnlocks]).toEqual([null]);
     });
 
-    test('a retry with the same reflection costs one open in total', async () => {
+    test('a retry with the same reflection counts one open in total', async () => {
         await expect(startUnlock(store, REFLECTION_ID, 5)).rejects.toThrow(ShieldError);
         services.shield.state.errorCodes = {};
         await startUnlock(store, REFLECTION_ID, 5);

@@ -38,7 +38,7 @@ export function querySheet() {
     return screen.UNSAFE_queryByType('Modal');
 }
 
-/** While a sheet is open, only its own buttons are in reach. */
+/** While a sheet is open, only its own buttons are queried. */
 export function getButton(name: string | RegExp) {
     return within(querySheet() ?? screen.root).getByRole('button', { name });
 }

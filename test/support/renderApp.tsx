@@ -10,7 +10,7 @@ import { queueCalls, waitUntilIdle } from './nativeCallQueue';
 
 const consoleMessages: string[] = [];
 
-/** Returns and forgets the console's errors and warnings. Any that remain at the end of a test fail it. */
+/** Returns and clears the console's errors and warnings. Any that remain at the end of a test fail it. */
 export function takeConsoleMessages(): string[] {
     return consoleMessages.splice(0);
 }

@@ -14,7 +14,7 @@ export type NativePurchase = {
     productId: string;
     /** `entitled` (the grace period included), `pending`, or `ended`. Google Play lists no ended purchase. */
     state: string;
-    /** The App Store's signed transaction, or Google Play's purchase token. */
+    /** Google Play's purchase token, or the App Store's signed transaction and, in a grace period, its renewal info. */
     receipt: string;
     willRenew: boolean;
     purchasedAtMs: number;

@@ -6,7 +6,7 @@ import { RADII } from '../../theme/layout';
 
 export const THUMB_SIZE = 26;
 
-/** Draws the slider. An unset level has no thumb and no fill, and its stops are rings that invite a tap. */
+/** Draws the slider. An unset level has no thumb and no fill, and its stops are rings instead of dots. */
 export function EffortTrack({ level }: { level: EffortLevel | null }): ReactNode {
     const { colors } = useTheme();
     const filledPercent = level === null ? 0 : (100 * (level - 1)) / (EFFORT_LEVELS.length - 1);
