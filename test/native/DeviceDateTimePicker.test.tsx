@@ -67,7 +67,7 @@ describe('on iOS', () => {
         await typeText('Goal', 'Run a marathon');
         await pressButton(/^Deadline/);
         await tapShield(services);
-        expect(screen.queryAllByRole('button', { name: 'Dismiss' }).length).toBeLessThan(2);
+        expect(screen.getAllByRole('button', { name: 'Dismiss' })).toHaveLength(1);
     });
 });
 

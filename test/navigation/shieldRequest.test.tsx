@@ -147,6 +147,6 @@ describe('in an editor with unsaved changes', () => {
         const services = await renderChangedLimits();
         await pressButton('Save limits');
         await tapShield(services);
-        expect(screen.queryAllByRole('button', { name: 'Dismiss' }).length).toBeLessThan(2);
+        expect(screen.getAllByRole('button', { name: 'Dismiss' })).toHaveLength(1);
     });
 });
