@@ -37,7 +37,7 @@ export function FormField({
 }: FormFieldProps): ReactNode {
     const { colors } = useTheme();
     const keepVisible = use(KeepVisibleContext);
-    const fieldView = useRef<View>(null);
+    const inputArea = useRef<View>(null);
     const [isFocused, setIsFocused] = useState(false);
     const length = countCharacters(inputProps.value);
     const isTooLong = length > rule.maxLength;
@@ -48,37 +48,39 @@ export function FormField({
 
     function handleFocusChange(hasFocus: boolean): void {
         setIsFocused(hasFocus);
-        keepVisible?.(hasFocus ? fieldView.current : null);
+        keepVisible?.(hasFocus ? inputArea.current : null);
     }
 
     return (
-        <View ref={fieldView} collapsable={false} style={styles.field}>
+        <View style={styles.field}>
             <AppText variant={labelVariant}>{label}</AppText>
-            {/* No `maxLength`: it counts UTF-16 units and would silently cut pasted text. */}
-            <TextInput
-                {...inputProps}
-                accessibilityLabel={label}
-                accessibilityHint={errorMessage ?? hint}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-                multiline={!isSingleLine}
-                placeholderTextColor={colors.textSecondary}
-                cursorColor={colors.primary}
-                returnKeyType={nextInput ? 'next' : 'done'}
-                submitBehavior={nextInput ? 'submit' : 'blurAndSubmit'}
-                onSubmitEditing={() => nextInput?.current?.focus()}
-                onFocus={() => handleFocusChange(true)}
-                onBlur={() => handleFocusChange(false)}
-                style={[
-                    fieldStyles.box,
-                    styles.input,
-                    !isSingleLine && styles.multiline,
-                    {
-                        color: colors.textPrimary,
-                        backgroundColor: colors.surface,
-                        borderColor: errorMessage ? colors.danger : validBorderColor,
-                    },
-                ]}
-            />
+            <View ref={inputArea} collapsable={false} style={styles.inputArea}>
+                {/* No `maxLength`: it counts UTF-16 units and would silently cut pasted text. */}
+                <TextInput
+                    {...inputProps}
+                    accessibilityLabel={label}
+                    accessibilityHint={errorMessage ?? hint}
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    multiline={!isSingleLine}
+                    placeholderTextColor={colors.textSecondary}
+                    cursorColor={colors.primary}
+                    returnKeyType={nextInput ? 'next' : 'done'}
+                    submitBehavior={nextInput ? 'submit' : 'blurAndSubmit'}
+                    onSubmitEditing={() => nextInput?.current?.focus()}
+                    onFocus={() => handleFocusChange(true)}
+                    onBlur={() => handleFocusChange(false)}
+                    style={[
+                        fieldStyles.box,
+                        styles.input,
+                        !isSingleLine && styles.multiline,
+                        {
+                            color: colors.textPrimary,
+                            backgroundColor: colors.surface,
+                            borderColor: errorMessage ? colors.danger : validBorderColor,
+                        },
+                    ]}
+                />
+            </View>
             <View style={styles.details}>
                 <AppText variant="caption" color={errorMessage ? 'danger' : 'textSecondary'} style={layoutStyles.fill}>
                     {errorMessage ?? hint}
@@ -106,6 +108,8 @@ export const fieldStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
     field: { gap: 8 },
+    // Includes one line of the details. All of them, at a large text size, would push the input out of view.
+    inputArea: { paddingBottom: 24, marginBottom: -24 },
     input: { fontFamily: FONTS.sans, fontSize: 16 },
     multiline: { minHeight: 98, maxHeight: 168, lineHeight: 23, textAlignVertical: 'top' },
     details: { minHeight: 18, flexDirection: 'row', gap: GAP, marginTop: -2 },

@@ -5,7 +5,7 @@ import { useTheme } from '../context/ThemeProvider';
 import { HEADER_HEIGHT, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../theme/layout';
 import { LANDSCAPE_ASPECT_RATIO, LandscapeIllustration } from './LandscapeIllustration';
 
-const MIN_HEIGHT_RATIO = 0.73;
+const MIN_HEIGHT_RATIO = 0.68;
 const STATUS_BAR_OVERLAP = 28;
 const CONTENT_OVERLAP = 54;
 const FADE_HEIGHT = 100;

@@ -1,19 +1,18 @@
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { privacyPolicyUrl, termsUrl } from '../../../app.json';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { Panel } from '../../components/Panel';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { PillButton } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { TextLink } from '../../components/TextLink';
-import { useTheme } from '../../context/ThemeProvider';
 import { getPlanPeriod, PRODUCT_IDS, TRIAL_DAY_COUNT, type Plan } from '../../domain/subscription';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useUrlOpener } from '../../hooks/useUrlOpener';
-import { GAP } from '../../theme/layout';
+import { GAP, layoutStyles } from '../../theme/layout';
 import { OfferSummary } from './OfferSummary';
 import { PlanOptions } from './PlanOptions';
 import { usePlans } from './usePlans';
@@ -35,13 +34,14 @@ function PurchaseButton({ plan, onPress }: { plan: Plan; onPress(): Promise<void
     );
 }
 
-function LoadingPanel(): ReactNode {
-    const { colors } = useTheme();
+function PlansLoading(): ReactNode {
     return (
-        <Panel style={styles.loadingPanel}>
-            <ActivityIndicator aria-hidden color={colors.primary} />
-            <AppText variant="caption">Getting prices from the store…</AppText>
-        </Panel>
+        <View style={layoutStyles.centered}>
+            <LoadingIndicator accessibilityLabel="Loading plans" />
+            <AppText color="textSecondary" isCentered>
+                Getting prices from the store…
+            </AppText>
+        </View>
     );
 }
 
@@ -62,10 +62,13 @@ export function PaywallScreen(): ReactNode {
 
     return (
         <Screen hasLandscape headerEnd={<PillButton label="Not now" onPress={leavePaywall} />}>
-            {status !== 'loading' && <OfferSummary hasTrial={selectedPlan?.isTrialEligible ?? false} />}
+            {status === 'loading' ? (
+                <PlansLoading />
+            ) : (
+                <OfferSummary hasTrial={selectedPlan?.isTrialEligible ?? false} />
+            )}
             {/* Not a pinned footer: on a small phone that would offer the purchase before the plans are in view. */}
             <View style={styles.purchase}>
-                {status === 'loading' && <LoadingPanel />}
                 {selectedPlan && (
                     <PlanOptions plans={plans} selectedPlan={selectedPlan} onSelect={setSelectedProductId} />
                 )}
@@ -87,6 +90,5 @@ export function PaywallScreen(): ReactNode {
 
 const styles = StyleSheet.create({
     purchase: { marginTop: 'auto', gap: GAP },
-    loadingPanel: { minHeight: 140, alignItems: 'center', justifyContent: 'center' },
     links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 32, paddingVertical: 8 },
 });

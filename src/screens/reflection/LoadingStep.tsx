@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { GateScreen } from '../../components/GateScreen';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layoutStyles } from '../../theme/layout';
-import { LoadingIndicator } from './LoadingIndicator';
 
 export function LoadingStep(): ReactNode {
     useAnnouncement('Your reflection is on its way.');
     return (
         <GateScreen hasLandscape>
             <View style={[layoutStyles.centered, styles.content]}>
-                <LoadingIndicator />
+                <LoadingIndicator accessibilityLabel="Writing your reflection" />
                 <AppText variant="title" accessibilityRole="header" isCentered>
                     Take one slow breath.
                 </AppText>

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 import Svg, { Ellipse } from 'react-native-svg';
-import { useTheme } from '../../context/ThemeProvider';
+import { useTheme } from '../context/ThemeProvider';
 
 const CYCLE_DURATION_MS = 1400;
 // In one cycle each ring moves to the next scale and opacity, so the loop has no visible start.
@@ -13,7 +13,7 @@ const RINGS = [
     { scales: [0.9, 1], opacities: [0.12, 0] },
 ];
 
-export function LoadingIndicator(): ReactNode {
+export function LoadingIndicator({ accessibilityLabel }: { accessibilityLabel: string }): ReactNode {
     const { colors, isMotionReduced } = useTheme();
     const [progress] = useState(() => new Animated.Value(0));
 
@@ -34,11 +34,7 @@ export function LoadingIndicator(): ReactNode {
     }, [progress, isMotionReduced]);
 
     return (
-        <View
-            accessible
-            accessibilityRole="progressbar"
-            accessibilityLabel="Writing your reflection"
-            style={styles.rings}>
+        <View accessible accessibilityRole="progressbar" accessibilityLabel={accessibilityLabel} style={styles.rings}>
             {RINGS.map(({ scales, opacities }, index) => {
                 const opacity = progress.interpolate({ inputRange: [0, 1], outputRange: opacities });
                 const scale = progress.interpolate({ inputRange: [0, 1], outputRange: scales });
