@@ -35,6 +35,10 @@ export function selectActiveUnlock({ records }: AppState): Unlock | null {
     return getActiveUnlock(records);
 }
 
+export function selectIsUnlocked(state: AppState): boolean {
+    return selectActiveUnlock(state) !== null;
+}
+
 /** Null without an active unlock. */
 export function selectRelockAtMs(state: AppState): number | null {
     const unlock = selectActiveUnlock(state);

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { Pill } from '../../components/Pill';
 import { useAppState } from '../../context/StoreProvider';
 import { formatCount } from '../../domain/formatting';
-import { selectActiveUnlock, selectBlockingStatus } from '../../store/selectors';
+import { selectIsUnlocked, selectBlockingStatus } from '../../store/selectors';
 
 export function BlockingStatusPill(): ReactNode {
     const blockingStatus = useAppState(selectBlockingStatus);
-    const isUnlocked = useAppState(state => selectActiveUnlock(state) !== null);
+    const isUnlocked = useAppState(selectIsUnlocked);
     const { appCount, categoryCount } = useAppState(state => state.records.blockConfig);
 
     if (blockingStatus !== 'on') {

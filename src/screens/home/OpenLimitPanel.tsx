@@ -13,7 +13,7 @@ import { useAppState } from '../../context/StoreProvider';
 import { formatOpensLeft, formatOpensUsed, formatTimeUntilMidnight } from '../../domain/formatting';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { AppState } from '../../store/appStore';
-import { selectActiveUnlock, selectOpenAllowance } from '../../store/selectors';
+import { selectIsUnlocked, selectOpenAllowance } from '../../store/selectors';
 import { layoutStyles, PANEL_PADDING } from '../../theme/layout';
 import { TodayUnlocksSheet } from './TodayUnlocksSheet';
 import { UnlockCountdownRow } from './UnlockCountdownRow';
@@ -50,7 +50,7 @@ function RemainingCount({ count, isUnlocked }: { count: number; isUnlocked: bool
 export function OpenLimitPanel(): ReactNode {
     const navigation = useAppNavigation();
     const allowance = useAppState(selectOpenAllowance);
-    const isUnlocked = useAppState(state => selectActiveUnlock(state) !== null);
+    const isUnlocked = useAppState(selectIsUnlocked);
     const [isSheetVisible, setIsSheetVisible] = useState(false);
     const { dailyOpenLimit, remainingOpenCount } = allowance;
 

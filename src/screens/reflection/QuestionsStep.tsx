@@ -15,7 +15,7 @@ import { useActionRunner } from '../../hooks/useActionRunner';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { submitReflection } from '../../store/reflectionActions';
-import { selectActiveUnlock } from '../../store/selectors';
+import { selectIsUnlocked } from '../../store/selectors';
 import { layoutStyles } from '../../theme/layout';
 import { useOpenRestriction } from './useOpenRestriction';
 
@@ -27,7 +27,7 @@ interface QuestionsStepProps {
 export function QuestionsStep({ goal, initialAnswers }: QuestionsStepProps): ReactNode {
     const navigation = useAppNavigation();
     const today = useAppState(state => state.today);
-    const isUnlocked = useAppState(state => selectActiveUnlock(state) !== null);
+    const isUnlocked = useAppState(selectIsUnlocked);
     const restriction = useOpenRestriction();
     const { errorMessage, runAction } = useActionRunner();
     const [answer1, setAnswer1] = useState(initialAnswers.answer1);
