@@ -3,6 +3,7 @@ import { AccessibilityInfo, Animated, StyleSheet, type Text } from 'react-native
 import { AppText } from '../../components/AppText';
 import { splitAroundPhrase } from '../../domain/text';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { DURATIONS_MS } from '../../theme/layout';
 import { FONTS } from '../../theme/typography';
 
@@ -16,17 +17,15 @@ interface ReflectionTextProps {
 export function ReflectionText({ text, goalTitle, isPlain }: ReflectionTextProps): ReactNode {
     const textElement = useRef<Text>(null);
     const opacity = useAnimatedNumber(1, { initialValue: 0 });
+    const hasFadedIn = useHasElapsed(DURATIONS_MS.long);
     const { before, match, after } = splitAroundPhrase(text, goalTitle);
 
     useEffect(() => {
         // A screen reader cannot focus an element that is still transparent.
-        const timer = setTimeout(() => {
-            if (textElement.current) {
-                AccessibilityInfo.sendAccessibilityEvent(textElement.current, 'focus');
-            }
-        }, DURATIONS_MS.long);
-        return () => clearTimeout(timer);
-    }, []);
+        if (hasFadedIn && textElement.current) {
+            AccessibilityInfo.sendAccessibilityEvent(textElement.current, 'focus');
+        }
+    }, [hasFadedIn]);
 
     return (
         <Animated.View style={{ opacity }}>
