@@ -16,6 +16,7 @@ const DARK_COLORS = {
     danger: '#FF8F87',
     dangerTint: '#321B1C',
     chartOpens: '#C9832B',
+    countdownRing: '#F2B866',
     scrim: '#000000A6',
     controlThumb: '#FFFFFF',
 };
@@ -39,6 +40,7 @@ const LIGHT_COLORS: Colors = {
     danger: '#B4271F',
     dangerTint: '#FCE6E4',
     chartOpens: '#CF8420',
+    countdownRing: '#CF8420',
     scrim: '#10161B73',
     controlThumb: '#FFFFFF',
 };

@@ -15,7 +15,7 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const CIRCLE_PROPS = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
 
 export function CountdownRing({ totalMinutes }: { totalMinutes: number }): ReactNode {
-    const { colors, scheme } = useTheme();
+    const { colors } = useTheme();
     const remainingSeconds = useAppState(selectRemainingUnlockSeconds);
     const elapsedRatio = 1 - remainingSeconds / (totalMinutes * 60);
     const size = Math.min(SIZE, Math.floor(useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO));
@@ -29,7 +29,7 @@ export function CountdownRing({ totalMinutes }: { totalMinutes: number }): React
                 <Circle {...CIRCLE_PROPS} stroke={colors.outline} />
                 <Circle
                     {...CIRCLE_PROPS}
-                    stroke={scheme === 'dark' ? colors.warning : colors.chartOpens}
+                    stroke={colors.countdownRing}
                     strokeLinecap="round"
                     strokeDasharray={CIRCUMFERENCE}
                     strokeDashoffset={CIRCUMFERENCE * elapsedRatio}
